@@ -1,0 +1,29 @@
+import type { Unsubscribe } from './platform';
+
+/** A value that screens read with `useObservable`. */
+export interface Observable<Value> {
+  getValue(): Value;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface WritableObservable<Value> extends Observable<Value> {
+  setValue(value: Value): void;
+}
+
+export function createObservable<Value>(
+  initialValue: Value,
+): WritableObservable<Value> {
+  let currentValue = initialValue;
+  const listeners = new Set<() => void>();
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      currentValue = value;
+      listeners.forEach(listener => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

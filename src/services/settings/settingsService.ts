@@ -1,0 +1,55 @@
+import { mixed } from 'yup';
+
+import {
+  readClearCounter,
+  readSettings,
+  SETTING_OPTIONS,
+  SETTINGS_STORE_KEYS,
+  type SettingName,
+  type Settings,
+} from '../../engine/settings';
+import { FORMAT_VERSION_KEY, type KeyValueStore } from '../../engine/storage';
+import { createObservable, type Observable } from '../observable';
+
+const FORMAT_VERSION = '1';
+
+/** Both methods throw if the store rejects a write. */
+export interface SettingsService {
+  settings: Observable<Settings>;
+  updateSettings(changes: Partial<Settings>): void;
+  clearLearnedWords(): void;
+}
+
+function isValidSetting(name: SettingName, value: unknown): boolean {
+  return mixed().oneOf(SETTING_OPTIONS[name]).required().isValidSync(value);
+}
+
+export function createSettingsService(
+  store: KeyValueStore,
+  eraseLearningStore: (() => void) | null,
+  getTimeMs: () => number = Date.now,
+): SettingsService {
+  const settings = createObservable(readSettings(store, isValidSetting));
+
+  function writeValue(key: string, value: unknown): void {
+    store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
+    store.setString(key, JSON.stringify(value));
+  }
+
+  return {
+    settings,
+    updateSettings(changes) {
+      const updatedSettings = { ...settings.getValue(), ...changes };
+      if (changes.voiceLanguage) {
+        writeValue(SETTINGS_STORE_KEYS.voiceLanguageChangedAtMs, getTimeMs());
+      }
+      writeValue(SETTINGS_STORE_KEYS.settings, updatedSettings);
+      settings.setValue(updatedSettings);
+    },
+    clearLearnedWords() {
+      // The counter goes first: a running keyboard checks it before each write.
+      writeValue(SETTINGS_STORE_KEYS.clearCounter, readClearCounter(store) + 1);
+      eraseLearningStore?.();
+    },
+  };
+}
