@@ -21,7 +21,8 @@ export interface SettingsService {
 }
 
 function isValidSetting(name: SettingName, value: unknown): boolean {
-  return mixed().oneOf(SETTING_OPTIONS[name]).required().isValidSync(value);
+  const options: readonly (string | boolean)[] = SETTING_OPTIONS[name];
+  return mixed().oneOf(options).required().isValidSync(value);
 }
 
 export function createSettingsService(
