@@ -36,14 +36,18 @@ export interface Predictor {
   /** Returns the bundled and learned words of `script`, without removed ones. */
   getLexicon(script: Script): Lexicon;
   /**
-   * Call after the user types anything but a letter, or selects a candidate.
-   * `textBefore` ends with that separator. Learns the word that it commits, if any.
+   * Call after each insertion by the user: a letter, a separator, a newline or
+   * a candidate with its space. Learns the words that the last character
+   * commits. A word before `.`, `-` or `:` may begin an address, so it waits
+   * for the next character or for `finishField`.
    */
-  learnCommittedWord(textBefore: string, script: Script): void;
-  /** Stops offering `word`, learned or bundled. */
-  removeWord(word: string, script: Script): void;
+  learnFromText(textBefore: string): void;
+  /** Stops offering `word`, learned or bundled. Call `save` after it. */
+  removeWord(word: string): void;
   /** Call when the keyboard appears: applies a pending "Clear learned words". */
   startField(): void;
+  /** Call when the keyboard hides, before `save`: learns a word that still waits. */
+  finishField(): void;
   hasUnsavedChanges(): boolean;
   /** Writes one batch. It never throws. Call from a timer and on hiding. */
   save(timeMs: number): void;
