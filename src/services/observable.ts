@@ -1,3 +1,4 @@
+import { createEmitter } from './emitter';
 import type { Unsubscribe } from './platform';
 
 /** A value that screens read with `useObservable`. */
@@ -14,16 +15,13 @@ export function createObservable<Value>(
   initialValue: Value,
 ): WritableObservable<Value> {
   let currentValue = initialValue;
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter<() => void>();
   return {
     getValue: () => currentValue,
     setValue(value) {
       currentValue = value;
-      listeners.forEach(listener => listener());
+      emitter.emit(listener => listener());
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

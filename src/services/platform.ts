@@ -29,6 +29,11 @@ export interface LifecycleService {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+/** The on-screen keyboard of the system, whichever input method draws it. */
+export interface SystemKeyboardService {
+  subscribe(listener: (isVisible: boolean) => void): Unsubscribe;
+}
+
 export interface ClipboardService {
   copyText(text: string): void;
 }
@@ -48,7 +53,6 @@ export interface AudioService {
 }
 
 export interface SpeechListener {
-  activity(isSpeaking: boolean): void;
   partial(text: string): void;
   final(text: string): void;
   error(code: SpeechErrorCode): void;
@@ -69,6 +73,8 @@ export interface SpeechService {
 /** Dictation inside the app, for the iOS keyboard, which has no microphone. */
 export interface DictationService {
   speech: SpeechService;
+  /** Calls `listener` with each URL that opens the app, including the one that launched it. */
+  subscribeToUrls(listener: (url: string) => void): Unsubscribe;
   /** Replaces the transcript file that the keyboard reads. */
   writeTranscript(json: string): Promise<void>;
   deleteTranscript(): Promise<void>;
@@ -87,6 +93,7 @@ export interface PlatformServices {
   inputMethod: InputMethodService;
   appearance: AppearanceService;
   lifecycle: LifecycleService;
+  systemKeyboard: SystemKeyboardService;
   clipboard: ClipboardService;
   share: ShareService;
   audio: AudioService;

@@ -1,1 +1,3 @@
-export default async function stopServer() {}
+export default async function stopServer() {
+  global.previewServerProcess.disconnect();
+}

@@ -2,6 +2,7 @@ import {
   MAX_TEXT_AFTER_LENGTH,
   MAX_TEXT_BEFORE_LENGTH,
   type EditCommand,
+  type EngineCommand,
   type TextContext,
 } from '../protocol';
 
@@ -32,6 +33,19 @@ export function getTextContext(buffer: TextBuffer): TextContext {
     selectionStart,
     selectionEnd,
   };
+}
+
+const EDIT_COMMAND_TYPES: Record<EditCommand['type'], true> = {
+  insertText: true,
+  deleteText: true,
+  deleteSelection: true,
+  moveCursor: true,
+  sendKey: true,
+  sendCharacters: true,
+};
+
+export function isEditCommand(command: EngineCommand): command is EditCommand {
+  return command.type in EDIT_COMMAND_TYPES;
 }
 
 /** Returns `buffer` after `command`, as an Android `EditText` applies it. */

@@ -1,0 +1,36 @@
+import { STORE_NAMES, type FakeDevice } from '../fakes/fakeDevice';
+import type { StoredValue } from '../fakes/memoryStore';
+
+export const STORAGE_KEY = 'santali-keyboard-preview';
+
+type SavedEntry = [key: string, value: string | number[]];
+
+function encodeEntry([key, value]: [string, StoredValue]): SavedEntry {
+  return [key, typeof value === 'string' ? value : [...new Uint8Array(value)]];
+}
+
+/** Restores the stores from the browser's storage, and saves them when the page closes. */
+export function persistStores({ stores, isForeground }: FakeDevice): void {
+  const savedStores: Record<string, SavedEntry[]> = JSON.parse(
+    localStorage.getItem(STORAGE_KEY) ?? '{}',
+  );
+  for (const name of STORE_NAMES) {
+    for (const [key, value] of savedStores[name] ?? []) {
+      stores[name].values.set(
+        key,
+        typeof value === 'string' ? value : new Uint8Array(value).buffer,
+      );
+    }
+  }
+  window.addEventListener('pagehide', () => {
+    isForeground.setValue(false);
+    const entries = STORE_NAMES.map(name => [
+      name,
+      [...stores[name].values].map(encodeEntry),
+    ]);
+    localStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify(Object.fromEntries(entries)),
+    );
+  });
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { LocalizationProvider } from './context/LocalizationContext';
+import { PlatformContext } from './context/PlatformContext';
+import { ThemeProvider, useTheme } from './context/ThemeContext';
+import { ToastProvider } from './context/ToastContext';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { PlatformServices } from './services/platform';
+
+/** Edge-to-edge windows do not resize for the system keyboard, so the whole app avoids it here. */
+function AppWindow(): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+      <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+        <ToastProvider>
+          <ErrorBoundary>
+            <AppNavigator />
+          </ErrorBoundary>
+        </ToastProvider>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+/** The app. The entry point supplies `services` and the safe-area context. */
+export function App({
+  services,
+}: {
+  services: PlatformServices;
+}): ReactElement {
+  return (
+    <PlatformContext.Provider value={services}>
+      <LocalizationProvider>
+        <ThemeProvider>
+          <AppWindow />
+        </ThemeProvider>
+      </LocalizationProvider>
+    </PlatformContext.Provider>
+  );
+}

@@ -1,0 +1,24 @@
+import { launchBrowser, openPhone } from '../../dev/browser/browser';
+
+/** Shares one browser across a test file, and fails any test whose page throws. */
+export function setUpPhone() {
+  let browser;
+  let pageErrors = [];
+
+  beforeAll(async () => {
+    browser = await launchBrowser();
+  });
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map(context => context.close()));
+    const errors = pageErrors;
+    pageErrors = [];
+    expect(errors).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  return async function startPhone(options = {}) {
+    const page = await openPhone(browser, process.env.PREVIEW_URL, options);
+    page.on('pageerror', error => pageErrors.push(error.message));
+    return page;
+  };
+}
