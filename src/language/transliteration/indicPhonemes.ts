@@ -1,0 +1,166 @@
+import { VOWEL } from './rules/scholarlyRules';
+
+export type IndicScript = 'devanagari' | 'bengali' | 'odia';
+
+const BLOCK_SIZE = 0x80;
+const BENGALI_START = 0x980;
+const ODIA_START = 0xb00;
+
+/** The virama, until the sounds around it are known. */
+const VIRAMA = '_';
+/** A virama that is drawn, because a zero-width non-joiner follows it. */
+const VISIBLE_VIRAMA = '=';
+const NUKTA = '*';
+
+/**
+ * The three blocks share one layout. Each run gives the sounds from an offset
+ * on: ə is the inherent vowel, and + begins a sign that replaces it.
+ */
+const PHONEME_RUNS: ReadonlyArray<[offset: number, phonemes: string]> = [
+  [0x00, '~ ~ ṃ H e ə a i i u u Ri li e e e E ɔ o o O'],
+  [0x15, 'kə khə gə ghə ṅə cə chə jə jhə ñə ṭə ṭhə ḍə ḍhə ṇə tə thə də dhə nə'],
+  [0x29, 'nə pə phə bə bhə mə Yə rə rə lə Lə Lə wə sə Sə sə hə +o +o *'],
+  [0x3e, '+a +i +i +u +u +Ri +Ri +e +e +e +E +ɔ +o +o +O +_ t_ +O ōm'],
+  [0x55, '+e +E +ạ kə khə gə jə ṛə ṛhə phə yə Ri li +li +li'],
+  [0x71, 'wə e o o O u u də jə yə gə jə H ḍə bə'],
+];
+
+/** Characters outside the shared layout. */
+const SPECIAL_PHONEMES: Record<string, string> = {
+  '\u200c': '=',
+  '\u200d': '',
+  '∞': 'k’',
+  '.': NUKTA,
+  '-': '-',
+  ৰ: 'rə',
+  ॱ: '',
+};
+
+type Replacement = readonly [pattern: RegExp, replacement: string];
+
+const SIGN_REPLACEMENTS: Replacement[] = [
+  [/ḍ(h?)ə\*/g, 'ṛ$1ə'],
+  [/Yə\*/g, 'yə'],
+  [/ə\*\+a|a\*/g, '+ạ'],
+  [/a([~ṃ])\*/g, 'ạ$1'],
+  [/\*/g, ''],
+  [/ə?\+/g, ''],
+  [/_=/g, VISIBLE_VIRAMA],
+  [/j_ñ/g, 'g_y'],
+];
+
+const EASTERN_REPLACEMENTS: Replacement[] = [
+  [/^k_S/g, 'kh'],
+  [/k_S/g, 'k_kh'],
+  [/([^r])_Y/g, '$1_y'],
+  [/Y/g, 'j'],
+  [/([^mrb])_b(?!h)/g, '$1_V'],
+  [/ṃ/g, 'ṅ'],
+  [/E/g, 'ɔi'],
+  [/O/g, 'ɔu'],
+];
+
+const SCRIPT_REPLACEMENTS: Record<IndicScript, Replacement[]> = {
+  devanagari: [
+    [/k_S/g, 'X'],
+    [/Y/g, 'y'],
+  ],
+  bengali: [
+    // অ্যা, and ্যা in a first syllable, spell the vowel of "bank".
+    [/^([^aeiouə]*)_Ya/g, '$1e'],
+    [/(^|[aei])oy(?=[aeə])/g, '$1w'],
+    ...EASTERN_REPLACEMENTS,
+  ],
+  odia: [[/Ri/g, 'ru'], ...EASTERN_REPLACEMENTS],
+};
+
+/** Santali shows a checked consonant with a virama: on क in Devanagari, on ଗ in Odia. */
+const CHECKED_CONSONANT_PATTERNS: Record<IndicScript, RegExp> = {
+  devanagari: /([kctp])[_=](?=$|[-aeə])/g,
+  bengali: /([kctpgjdb])[_=](?=$|[-aeə])/g,
+  odia: /([gjdb])[_=](?=$|-)/g,
+};
+
+let phonemesByOffset: string[] | undefined;
+
+function createPhonemeTable(): string[] {
+  const table = new Array<string>(BLOCK_SIZE).fill('');
+  for (const [offset, run] of PHONEME_RUNS) {
+    const phonemes = run.split(' ');
+    table.splice(offset, phonemes.length, ...phonemes);
+  }
+  return table;
+}
+
+function getPhoneme(character: string): string {
+  phonemesByOffset ??= createPhonemeTable();
+  return (
+    SPECIAL_PHONEMES[character] ??
+    phonemesByOffset[character.charCodeAt(0) % BLOCK_SIZE]
+  );
+}
+
+function applyReplacements(text: string, replacements: Replacement[]): string {
+  return replacements.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+function reverseText(text: string): string {
+  return [...text].reverse().join('');
+}
+
+/**
+ * Replaces each silent inherent vowel with ·. It is silent at the end of a word
+ * and, from right to left, between two single consonants that have vowels.
+ */
+function markSilentVowels(phonemes: string, script: IndicScript): string {
+  const consonant = `h?[^${VOWEL}·_=~ṃ-]`;
+  const voicedEnding = script === 'bengali' ? /(_.h?|[aeiouə]h)ə$/ : /_[yrw]ə$/;
+  const reversed = reverseText(phonemes);
+  const withSilentEnding = voicedEnding.test(phonemes)
+    ? reversed
+    : reversed.replace(new RegExp(`^ə(?=${consonant}.*[${VOWEL}])`), '·');
+  return reverseText(
+    withSilentEnding.replace(
+      new RegExp(
+        `([${VOWEL}]${consonant})ə(?=${consonant}[~ṃ]?[${VOWEL}])`,
+        'g',
+      ),
+      '$1·',
+    ),
+  );
+}
+
+export function getIndicScript(word: string): IndicScript {
+  const codePoint = word.charCodeAt(0);
+  if (codePoint >= ODIA_START) {
+    return 'odia';
+  }
+  return codePoint >= BENGALI_START ? 'bengali' : 'devanagari';
+}
+
+/** Returns a Devanagari, Bengali or Odia word in the notation of the rules. */
+export function convertIndicToPhonemes(
+  word: string,
+  isSantali: boolean,
+): string {
+  const script = getIndicScript(word);
+  const spelled = applyReplacements(
+    [...word.normalize('NFC')].map(getPhoneme).join(''),
+    [...SIGN_REPLACEMENTS, ...SCRIPT_REPLACEMENTS[script]],
+  );
+  const spoken =
+    script === 'odia' ? spelled : markSilentVowels(spelled, script);
+  const checked = isSantali
+    ? spoken
+        .replace(CHECKED_CONSONANT_PATTERNS[script], '$1’')
+        .replace(/H/g, 'k’')
+    : spoken;
+  return checked
+    .replace(new RegExp(`[${VIRAMA}${VISIBLE_VIRAMA}]`, 'g'), '')
+    .replace(/R/g, 'r')
+    .replace(/S/g, 's')
+    .replace(/ṇ/g, script === 'bengali' && !isSantali ? 'n' : 'ṇ');
+}
