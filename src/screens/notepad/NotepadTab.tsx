@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { NoticeStrip } from '../../components/NoticeStrip';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SearchField } from '../../components/SearchField';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useObservable } from '../../hooks/useObservable';
+import { commonStrings } from '../../localization/commonStrings';
+import { notepadStrings } from '../../localization/notepadStrings';
+import type { RootNavigation } from '../../navigation/routes';
+import { startIndexing } from '../../services/notes/noteSearch';
+import { joinNotes } from '../../services/notes/noteSummary';
+import { FLOATING_SHADOW } from '../../styles/shadows';
+import { NoteList } from './NoteList';
+import { SaveFailureStrip } from './SaveFailureStrip';
+import { UndoToasts } from './UndoToasts';
+import { useNotesService } from './useNotesService';
+import { useShareText } from './useShareText';
+
+export function NotepadTab(): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(notepadStrings);
+  const { tabs } = useStrings(commonStrings);
+  const navigation = useNavigation<RootNavigation>();
+  const shareText = useShareText();
+  const notesService = useNotesService();
+  const notes = useObservable(notesService.notes);
+  const hasRecoveryNotice = useObservable(notesService.hasRecoveryNotice);
+  const [query, setQuery] = useState('');
+  const hasNotes = notes.length > 0;
+
+  useEffect(() => startIndexing(notes), [notes]);
+
+  const openNote = useCallback(
+    (noteId: string) => navigation.navigate('NoteEditor', { noteId }),
+    [navigation],
+  );
+
+  function openNewNote(): void {
+    // Otherwise the search would hide the new note.
+    setQuery('');
+    navigation.navigate('NoteEditor', {});
+  }
+
+  return (
+    <Screen>
+      <ScreenTitle title={tabs.Notepad}>
+        {hasNotes && (
+          <IconButton
+            icon="share-social-outline"
+            label={strings.shareAllNotes}
+            onPress={() => shareText(joinNotes(notes))}
+          />
+        )}
+      </ScreenTitle>
+      <View style={tw`gap-2 px-4 pt-1 pb-1.5`}>
+        {hasNotes && (
+          <SearchField
+            label={strings.searchNotes}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+        <SaveFailureStrip />
+        {hasRecoveryNotice && (
+          <NoticeStrip
+            message={strings.notesRecovered}
+            action={{
+              label: strings.dismiss,
+              onPress: notesService.dismissRecoveryNotice,
+            }}
+          />
+        )}
+      </View>
+      <NoteList
+        notes={notes}
+        query={query}
+        onOpenNote={openNote}
+        onClearQuery={() => setQuery('')}
+      />
+      <View
+        pointerEvents="box-none"
+        style={tw`absolute inset-x-4 bottom-4 gap-2`}
+      >
+        <Button
+          icon="add"
+          label={strings.newNote}
+          onPress={openNewNote}
+          style={[tw`self-end min-h-14 px-5 rounded-card`, FLOATING_SHADOW]}
+        />
+        <UndoToasts />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { NoticeStrip } from '../../components/NoticeStrip';
+import { useStrings } from '../../context/LocalizationContext';
+import { useObservable } from '../../hooks/useObservable';
+import { notepadStrings } from '../../localization/notepadStrings';
+import { useNotesService } from './useNotesService';
+
+/** Shows from a failed write until one succeeds. */
+export function SaveFailureStrip(): ReactElement | null {
+  const strings = useStrings(notepadStrings);
+  const notesService = useNotesService();
+  if (useObservable(notesService.saveStatus) !== 'failed') {
+    return null;
+  }
+  return (
+    <NoticeStrip
+      tone="error"
+      message={strings.saveFailed}
+      action={{ label: strings.retry, onPress: notesService.saveChanges }}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { useStrings } from '../../context/LocalizationContext';
+import { usePlatform } from '../../context/PlatformContext';
+import { useToast } from '../../context/ToastContext';
+import { notepadStrings } from '../../localization/notepadStrings';
+
+/** Returns a function that opens the share sheet, and shows a toast if that fails. */
+export function useShareText(): (text: string) => void {
+  const { share } = usePlatform();
+  const showToast = useToast();
+  const strings = useStrings(notepadStrings);
+  return text => {
+    share.shareText(text).catch(() => showToast(strings.shareFailed));
+  };
+}

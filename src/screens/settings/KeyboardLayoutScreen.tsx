@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { settingsStrings } from '../../localization/settingsStrings';
+import { KeyboardPreview } from './KeyboardPreview';
+import type { SettingsScreenProps } from './routes';
+import {
+  SettingSegments,
+  type SegmentedSettingName,
+  type SettingSegmentsProps,
+} from './SettingSegments';
+import { SwitchRow } from './SwitchRow';
+
+/** In a lower window a fixed preview would leave no room for the options, so it scrolls with them. */
+const MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP = 640;
+
+function LabeledSegments<Name extends SegmentedSettingName>(
+  props: SettingSegmentsProps<Name>,
+): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`gap-1`}>
+      <AppText aria-hidden variant="secondary" isBold>
+        {props.label}
+      </AppText>
+      <SettingSegments {...props} />
+    </View>
+  );
+}
+
+export function KeyboardLayoutScreen({
+  navigation,
+}: SettingsScreenProps<'KeyboardLayout'>): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(settingsStrings);
+  const isPreviewFixed =
+    useWindowDimensions().height >= MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP;
+  return (
+    <Screen>
+      <ScreenHeader title={strings.layout} onBack={navigation.goBack} />
+      <ScrollView persistentScrollbar>
+        <Card style={tw`mx-4 mb-3`}>
+          <View style={tw`gap-2 px-4 py-3`}>
+            <LabeledSegments
+              settingName="olChikiArrangement"
+              label={strings.arrangement}
+              labels={strings.arrangements}
+            />
+            <LabeledSegments
+              settingName="keyboardHeight"
+              label={strings.height}
+              labels={strings.heights}
+            />
+            <LabeledSegments
+              settingName="oneHandedMode"
+              label={strings.oneHandedMode}
+              labels={strings.oneHandedModes}
+            />
+          </View>
+          <Divider />
+          <SwitchRow
+            settingName="highContrast"
+            icon="contrast"
+            label={strings.highContrast}
+          />
+        </Card>
+        {!isPreviewFixed && <KeyboardPreview />}
+      </ScrollView>
+      {isPreviewFixed && <KeyboardPreview />}
+    </Screen>
+  );
+}

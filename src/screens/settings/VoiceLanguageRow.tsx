@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Icon } from '../../components/Icon';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { SETTING_OPTIONS, type VoiceLanguage } from '../../engine/settings';
+import { useSettings } from '../../hooks/useSettings';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { commonStrings } from '../../localization/commonStrings';
+import { settingsStrings } from '../../localization/settingsStrings';
+import { SettingRow } from './SettingRow';
+
+/** The default voice language, and the dialog that chooses it. */
+export function VoiceLanguageRow(): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(settingsStrings);
+  const { cancel } = useStrings(commonStrings);
+  const { voiceLanguage } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function selectLanguage(language: VoiceLanguage): void {
+    setIsChoosing(false);
+    updateSettings({ voiceLanguage: language });
+  }
+
+  return (
+    <>
+      <SettingRow
+        icon="mic"
+        label={strings.voiceLanguage}
+        detail={strings.voiceLanguages[voiceLanguage]}
+        onPress={() => setIsChoosing(true)}
+      />
+      <Dialog
+        isVisible={isChoosing}
+        title={strings.voiceLanguage}
+        onDismiss={() => setIsChoosing(false)}
+      >
+        <View
+          role="radiogroup"
+          aria-label={strings.voiceLanguage}
+          style={tw`-mx-4`}
+        >
+          {SETTING_OPTIONS.voiceLanguage.map(language => (
+            <SettingRow
+              key={language}
+              role="radio"
+              aria-checked={language === voiceLanguage}
+              label={strings.voiceLanguages[language]}
+              onPress={() => selectLanguage(language)}
+              accessory={
+                language === voiceLanguage ? (
+                  <Icon name="radio-button-on" color="primary" />
+                ) : (
+                  <Icon name="radio-button-off" color="controlTrack" />
+                )
+              }
+            />
+          ))}
+        </View>
+        <Button
+          variant="tinted"
+          label={cancel}
+          onPress={() => setIsChoosing(false)}
+        />
+      </Dialog>
+    </>
+  );
+}

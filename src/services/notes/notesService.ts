@@ -1,0 +1,133 @@
+import { createObservable, type Observable } from '../observable';
+import type { PlatformServices } from '../platform';
+import { isBlankText, sortByLastEdit, type Note } from './note';
+import { openNoteRepository } from './noteRepository';
+
+/** From the last keystroke to the write. */
+export const AUTOSAVE_DELAY_MS = 1000;
+/** From the first unsaved keystroke to the write, during unbroken typing. */
+export const MAX_AUTOSAVE_DELAY_MS = 5000;
+export const SAVE_RETRY_DELAY_MS = 5000;
+export const UNDO_DURATION_MS = 5000;
+
+export type SaveStatus = 'saved' | 'pending' | 'failed';
+
+export interface NotesService {
+  /** Latest edit first. It changes on each save attempt, not on each keystroke. */
+  notes: Observable<readonly Note[]>;
+  saveStatus: Observable<SaveStatus>;
+  /** True from loading a damaged list until `dismissRecoveryNotice`. */
+  hasRecoveryNotice: Observable<boolean>;
+  dismissRecoveryNotice(): void;
+  /** Returns an empty string for a new note. */
+  getBody(noteId: string): string;
+  /** Creates or changes a note and schedules a save. A blank `body` removes the note. */
+  setBody(noteId: string, body: string): void;
+  /** Deletes a note from storage at once, and holds it in `restorableNotes`. */
+  deleteNote(noteId: string): void;
+  /** The notes deleted within the last `UNDO_DURATION_MS`, earliest first. */
+  restorableNotes: Observable<readonly Note[]>;
+  restoreNote(note: Note): void;
+  /** Writes unsaved changes now. */
+  saveChanges(): void;
+}
+
+export function createNotesService({
+  stores,
+  lifecycle,
+}: Pick<PlatformServices, 'stores' | 'lifecycle'>): NotesService {
+  const repository = openNoteRepository(stores.app, stores.notesBackup);
+  const notesById = new Map(
+    repository.loadedNotes.map(note => [note.id, note]),
+  );
+  const notes = createObservable<readonly Note[]>(
+    sortByLastEdit(notesById.values()),
+  );
+  const saveStatus = createObservable<SaveStatus>('saved');
+  const hasRecoveryNotice = createObservable(repository.wasRecovered);
+  const restorableNotes = createObservable<readonly Note[]>([]);
+  const undoTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Runs from the first unsaved change to the next write. Undefined when both stores are current. */
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function writeNotes(): void {
+    clearTimeout(saveTimer);
+    clearTimeout(deadlineTimer);
+    const sortedNotes = sortByLastEdit(notesById.values());
+    const result = repository.writeNotes(sortedNotes);
+    deadlineTimer =
+      result === 'written'
+        ? undefined
+        : setTimeout(writeNotes, SAVE_RETRY_DELAY_MS);
+    notes.setValue(sortedNotes);
+    saveStatus.setValue(result === 'failed' ? 'failed' : 'saved');
+  }
+
+  function scheduleWrite(): void {
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(writeNotes, AUTOSAVE_DELAY_MS);
+    deadlineTimer ??= setTimeout(writeNotes, MAX_AUTOSAVE_DELAY_MS);
+    // A failure stays on screen until a write succeeds.
+    if (saveStatus.getValue() === 'saved') {
+      saveStatus.setValue('pending');
+    }
+  }
+
+  function saveChanges(): void {
+    if (deadlineTimer !== undefined) {
+      writeNotes();
+    }
+  }
+
+  function endUndoPeriod(noteId: string): void {
+    clearTimeout(undoTimers.get(noteId));
+    undoTimers.delete(noteId);
+    restorableNotes.setValue(
+      restorableNotes.getValue().filter(note => note.id !== noteId),
+    );
+  }
+
+  if (repository.needsWrite) {
+    scheduleWrite();
+  }
+  // The service lives as long as the app, so it never unsubscribes.
+  lifecycle.subscribe(saveChanges);
+
+  return {
+    notes,
+    saveStatus,
+    hasRecoveryNotice,
+    restorableNotes,
+    saveChanges,
+    dismissRecoveryNotice: () => hasRecoveryNotice.setValue(false),
+    getBody: noteId => notesById.get(noteId)?.body ?? '',
+    setBody(noteId, body) {
+      const now = new Date().toISOString();
+      if (isBlankText(body)) {
+        notesById.delete(noteId);
+      } else {
+        const note = notesById.get(noteId) ?? { id: noteId, createdAt: now };
+        notesById.set(noteId, { ...note, body, updatedAt: now });
+      }
+      scheduleWrite();
+    },
+    deleteNote(noteId) {
+      const note = notesById.get(noteId);
+      if (note) {
+        notesById.delete(noteId);
+        writeNotes();
+        restorableNotes.setValue([...restorableNotes.getValue(), note]);
+        undoTimers.set(
+          noteId,
+          setTimeout(() => endUndoPeriod(noteId), UNDO_DURATION_MS),
+        );
+      }
+    },
+    restoreNote(note) {
+      endUndoPeriod(note.id);
+      notesById.set(note.id, note);
+      writeNotes();
+    },
+  };
+}
