@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { createKeyboardEngine } from '../engine/keyboardEngine';
 import type {
@@ -9,6 +9,7 @@ import type {
   LayerName,
   TextContext,
 } from '../engine/protocol';
+import { createTimerHost } from '../services/timerHost';
 
 type Layer = Pick<DrawCommand, 'items' | 'nodes'>;
 
@@ -61,32 +62,22 @@ export function useKeyboardEngine(
   onCommands: (commands: EngineCommand[]) => void,
   readTextContext: () => TextContext,
 ): KeyboardEngineBinding {
-  const [engine] = useState(() => createKeyboardEngine(createHost()));
-  const [timers] = useState(
-    () => new Map<string, ReturnType<typeof setTimeout>>(),
-  );
   const [display, setDisplay] = useState(EMPTY_DISPLAY);
   const callbacks = useRef({ onCommands, readTextContext });
   useLayoutEffect(() => {
     callbacks.current = { onCommands, readTextContext };
   });
 
-  const sendEvent = useCallback(
+  const [sendEvent] = useState(() => {
+    const engine = createKeyboardEngine(createHost());
+    const runTimerCommand = createTimerHost(timerId =>
+      handleEvent({ type: 'timer', timerId }),
+    );
+
     function handleEvent(event: EngineEvent): void {
       const commands = engine.handleEvent(event, Date.now());
       setDisplay(current => commands.reduce(applyDisplayCommand, current));
-      for (const command of commands) {
-        if (command.type === 'startTimer' || command.type === 'cancelTimer') {
-          clearTimeout(timers.get(command.timerId));
-        }
-        if (command.type === 'startTimer') {
-          const { timerId, delayMs } = command;
-          timers.set(
-            timerId,
-            setTimeout(() => handleEvent({ type: 'timer', timerId }), delayMs),
-          );
-        }
-      }
+      commands.forEach(runTimerCommand);
       callbacks.current.onCommands(commands);
       if (commands.some(({ type }) => type === 'readTextContext')) {
         handleEvent({
@@ -94,9 +85,10 @@ export function useKeyboardEngine(
           context: callbacks.current.readTextContext(),
         });
       }
-    },
-    [engine, timers],
-  );
+    }
+
+    return handleEvent;
+  });
 
   return { display, sendEvent };
 }

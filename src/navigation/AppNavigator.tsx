@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '../context/ThemeContext';
+import { DictationScreen } from '../screens/dictation/DictationScreen';
 import { DictionaryTab } from '../screens/dictionary/DictionaryTab';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LearnTab } from '../screens/learn/LearnTab';
@@ -16,11 +17,13 @@ import { NotepadTab } from '../screens/notepad/NotepadTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { RootParamList } from './routes';
 import { Tabs } from './TabNavigator';
+import { useDictationLinks } from './useDictationLinks';
 import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<RootParamList>();
 
 function TabsScreen(): ReactElement {
+  useDictationLinks();
   return (
     <Tabs.Navigator>
       <Tabs.Screen name="Home" component={HomeScreen} />
@@ -50,6 +53,7 @@ export function AppNavigator(): ReactElement {
           component={LessonScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Dictation" component={DictationScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

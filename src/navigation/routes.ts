@@ -4,6 +4,8 @@ import type {
   StackScreenProps,
 } from '@react-navigation/stack';
 
+import type { VoiceLanguage } from '../engine/settings';
+
 export type TabParamList = {
   Home: undefined;
   Dictionary: undefined;
@@ -20,8 +22,7 @@ export type RootParamList = {
   /** Without `noteId`, the editor starts a new note. */
   NoteEditor: { noteId?: string };
   Lesson: { lessonId: string };
-  /** `language` comes from a URL, so the screen validates it. */
-  Dictation: { language?: string } | undefined;
+  Dictation: { language: VoiceLanguage };
 };
 
 export type RootNavigation = StackNavigationProp<RootParamList>;

@@ -11,6 +11,7 @@ import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useSetupStatus } from '../../hooks/useSetupStatus';
 import { homeStrings } from '../../localization/homeStrings';
+import { DictationButton } from './DictationButton';
 import { GreetingBanner } from './GreetingBanner';
 import { SetupCard } from './SetupCard';
 
@@ -59,6 +60,7 @@ export function HomeScreen(): ReactElement {
             textAlignVertical="top"
             style={tw`h-19 px-4 py-3 rounded-tile bg-surfaceMuted`}
           />
+          <DictationButton />
         </Card>
         <View style={tw`flex-row items-center gap-3 px-2`}>
           <Icon name="shield-checkmark" size={20} color="success" />

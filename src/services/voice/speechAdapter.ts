@@ -20,13 +20,11 @@ export function connectSpeech(
   });
 
   async function checkSpeech(): Promise<void> {
-    const status = await speech
-      .getStatus()
-      .catch(() => ({
-        isOnline: true,
-        hasRecognizer: false,
-        hasPermission: false,
-      }));
+    const status = await speech.getStatus().catch(() => ({
+      isOnline: true,
+      hasRecognizer: false,
+      hasPermission: false,
+    }));
     sendEvent({ type: 'speechStatus', status });
   }
 

@@ -1,0 +1,21 @@
+import { AppRegistry } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/native/nativeServices';
+
+const services = createNativeServices();
+
+function PhoneApp() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

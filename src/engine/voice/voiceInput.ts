@@ -1,0 +1,210 @@
+import { hasOlChiki } from '../../language/olChiki';
+import {
+  voiceStrings,
+  type VoiceStrings,
+} from '../../localization/voiceStrings';
+import type { Appearance, Panel } from '../panels/panel';
+import type { Environment, SpeechEvent } from '../protocol';
+import type { Settings, VoiceLanguage } from '../settings';
+import type { CommandOutput } from '../state/commandOutput';
+import type { PreferenceStore } from '../state/preferences';
+import {
+  createDictationUrl,
+  parseTranscript,
+  type Transcript,
+} from './transcriptFile';
+import { createVoicePanel } from './voicePanel';
+import { createVoiceSession } from './voiceSession';
+import {
+  describeHandoff,
+  describeTranscriptOffer,
+  describeVoiceState,
+  type VoiceActionName,
+  type VoiceView,
+} from './voiceView';
+
+/** The panel shows the end of a long transcript, since that is what was just said. */
+const MAX_SHOWN_WORD_COUNT = 9;
+
+export type VoiceAction =
+  | { name: VoiceActionName }
+  | { name: 'selectLanguage'; language: VoiceLanguage };
+
+export interface VoiceInputOptions {
+  output: CommandOutput;
+  getPreferences(): PreferenceStore;
+  getSettings(): Settings;
+  getPlatform(): Environment['platform'];
+  /** When the default voice language last changed in Settings. */
+  getDefaultLanguageChangeTimeMs(): number;
+  transliterate(text: string, language: VoiceLanguage): string;
+  insertText(text: string): void;
+}
+
+/** Voice input in the keyboard. On Android it records; on iOS it hands over to the app. */
+export interface VoiceInput {
+  /** The mic key. */
+  open(): void;
+  /** Stops recording. Call on every `show` and `hide`, so that no result reaches another field. */
+  close(): void;
+  performAction(action: VoiceAction, timeMs: number): void;
+  /** Call only while the field allows voice input. */
+  handleEvent(event: SpeechEvent, timeMs: number): void;
+  /** Ignores timers that are not its own. */
+  handleTimer(timerId: string): void;
+  isOpen(): boolean;
+  /** Call only while open. */
+  createPanel(appearance: Appearance): Panel;
+}
+
+export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
+  const { output, getPreferences, getSettings } = options;
+  let isHandoffShown = false;
+  let offeredTranscript: Transcript | null = null;
+  const session = createVoiceSession({
+    output,
+    hasSeenNotice: () => getPreferences().values.hasSeenVoiceNotice,
+    onNoticeAccepted: () =>
+      getPreferences().update({ hasSeenVoiceNotice: true }),
+    onTranscript: insertTranscript,
+  });
+
+  function getLanguage(): VoiceLanguage {
+    const { voiceLanguage, voiceLanguageChangedAtMs } = getPreferences().values;
+    return voiceLanguage !== null &&
+      voiceLanguageChangedAtMs >= options.getDefaultLanguageChangeTimeMs()
+      ? voiceLanguage
+      : getSettings().voiceLanguage;
+  }
+
+  function convertTranscript(text: string, language: VoiceLanguage): string {
+    const shouldTransliterate =
+      language === 'sat' || getSettings().transliterateVoice;
+    return (
+      shouldTransliterate ? options.transliterate(text, language) : text
+    ).normalize('NFC');
+  }
+
+  function insertTranscript(text: string, language: VoiceLanguage): void {
+    options.insertText(convertTranscript(text, language));
+  }
+
+  function open(): void {
+    if (options.getPlatform() === 'ios') {
+      isHandoffShown = true;
+      output.emit({ type: 'openApp', url: createDictationUrl(getLanguage()) });
+    } else {
+      session.start(getLanguage());
+    }
+  }
+
+  function close(): void {
+    session.cancel();
+    isHandoffShown = false;
+    offeredTranscript = null;
+  }
+
+  function offerTranscript(json: string, timeMs: number): void {
+    const transcript = parseTranscript(json);
+    if (
+      transcript &&
+      timeMs < transcript.expiresAtMs &&
+      transcript.id !== getPreferences().values.usedTranscriptId
+    ) {
+      offeredTranscript = transcript;
+    } else {
+      output.emit({ type: 'deleteTranscript' });
+    }
+  }
+
+  /** Records the offered transcript as used, so that it is never offered again. */
+  function discardOffer(): void {
+    if (offeredTranscript) {
+      getPreferences().update({ usedTranscriptId: offeredTranscript.id });
+      output.emit({ type: 'deleteTranscript' });
+    }
+    close();
+  }
+
+  function insertOffer(transcript: Transcript, timeMs: number): void {
+    discardOffer();
+    if (timeMs < transcript.expiresAtMs) {
+      insertTranscript(transcript.text, transcript.language);
+    } else {
+      isHandoffShown = true;
+    }
+  }
+
+  function performAction(action: VoiceAction, timeMs: number): void {
+    switch (action.name) {
+      case 'selectLanguage':
+        getPreferences().update({
+          voiceLanguage: action.language,
+          voiceLanguageChangedAtMs: timeMs,
+        });
+        return options.getPlatform() === 'ios' ? undefined : open();
+      case 'start':
+      case 'openApp':
+        return open();
+      case 'stop':
+        return session.stop();
+      case 'cancel':
+        return discardOffer();
+      case 'acceptNotice':
+        return session.acceptNotice();
+      case 'requestPermission':
+        return output.emit({ type: 'requestMicrophonePermission' });
+      case 'openSettings':
+        return output.emit({ type: 'openSystemSettings' });
+      case 'insert':
+        return offeredTranscript
+          ? insertOffer(offeredTranscript, timeMs)
+          : session.acceptPartialText();
+    }
+  }
+
+  function describeState(strings: VoiceStrings): VoiceView {
+    if (offeredTranscript) {
+      const { text, language } = offeredTranscript;
+      return describeTranscriptOffer(
+        text,
+        language === 'sat' && !hasOlChiki(text),
+        strings,
+      );
+    }
+    return isHandoffShown
+      ? describeHandoff(strings)
+      : describeVoiceState(session.getState(), strings);
+  }
+
+  return {
+    open,
+    close,
+    performAction,
+    handleEvent(event, timeMs) {
+      if (event.type === 'transcript') {
+        offerTranscript(event.json, timeMs);
+      } else {
+        session.handleEvent(event);
+      }
+    },
+    handleTimer: session.handleTimer,
+    isOpen: () =>
+      isHandoffShown ||
+      offeredTranscript !== null ||
+      session.getState().phase !== 'idle',
+    createPanel(appearance) {
+      const view = describeState(voiceStrings[appearance.uiLanguage]);
+      const language = offeredTranscript?.language ?? getLanguage();
+      const words = view.transcript.split(' ');
+      const ellipsis = words.length > MAX_SHOWN_WORD_COUNT ? '…' : '';
+      const transcript =
+        ellipsis +
+        convertTranscript(
+          words.slice(-MAX_SHOWN_WORD_COUNT).join(' '),
+          language,
+        );
+      return createVoicePanel({ ...view, transcript }, language, appearance);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { Linking } from 'react-native';
+
+import type { SpeechErrorCode } from '../engine/protocol';
+import type { DictationService } from '../services/platform';
+import type { Spec as AppGroupModule } from './NativeAppGroup';
+import type { Spec as SpeechModule } from './NativeSpeech';
+
+export function createDictationService(
+  speech: SpeechModule,
+  appGroup: AppGroupModule,
+): DictationService {
+  return {
+    speech: {
+      getStatus: () => speech.getStatus(),
+      requestPermission: () => speech.requestPermission(),
+      start: languageTag => speech.start(languageTag),
+      stop: () => speech.stop(),
+      cancel: () => speech.cancel(),
+      subscribe(listener) {
+        const subscriptions = [
+          speech.onPartial(listener.partial),
+          speech.onFinal(listener.final),
+          speech.onError(code => listener.error(code as SpeechErrorCode)),
+        ];
+        return () =>
+          subscriptions.forEach(subscription => subscription.remove());
+      },
+    },
+    subscribeToUrls(listener) {
+      Linking.getInitialURL().then(url => url && listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
+    writeTranscript: json => appGroup.writeTranscript(json),
+    deleteTranscript: () => appGroup.deleteTranscript(),
+  };
+}
