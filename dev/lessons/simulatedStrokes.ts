@@ -1,0 +1,108 @@
+/** Finger strokes for tests, screenshots and the evaluation of the tracing judge. */
+import { MASK_SIZE } from '../../src/services/lessons/glyphMask';
+import {
+  getDistance,
+  getGlyphMask,
+  type Point,
+  type Stroke,
+} from '../../src/services/lessons/tracingJudge';
+
+/** Clockwise from the cell above. */
+const NEIGHBOR_OFFSETS = [
+  -MASK_SIZE,
+  -MASK_SIZE + 1,
+  1,
+  MASK_SIZE + 1,
+  MASK_SIZE,
+  MASK_SIZE - 1,
+  -1,
+  -MASK_SIZE - 1,
+];
+const THINNING_PASS_COUNT = 12;
+const MAX_STEP_LENGTH = 2.5 / MASK_SIZE;
+const MIN_STROKE_POINT_COUNT = 4;
+
+/** Returns the glyph's centre line, by Zhang-Suen thinning. */
+function findCenterPoints(character: string): Point[] {
+  let mask = getGlyphMask(character);
+  for (let pass = 0; pass < THINNING_PASS_COUNT; pass++) {
+    mask = mask.map((hasInk, index, cells) => {
+      const ring = NEIGHBOR_OFFSETS.map(offset => cells[index + offset]);
+      const [up, , right, , down, , left] = ring;
+      const inkCount = ring.filter(Boolean).length;
+      const edgeCount = ring.filter((cell, i) => !cell && ring[(i + 1) % 8]);
+      const isProtected =
+        pass % 2
+          ? up && left && (right || down)
+          : right && down && (up || left);
+      const isBoundary = inkCount > 2 && inkCount < 7 && edgeCount.length === 1;
+      return hasInk && (isProtected || !isBoundary);
+    });
+  }
+  return mask.flatMap((hasInk, index) =>
+    hasInk
+      ? {
+          x: ((index % MASK_SIZE) + 0.5) / MASK_SIZE,
+          y: (Math.floor(index / MASK_SIZE) + 0.5) / MASK_SIZE,
+        }
+      : [],
+  );
+}
+
+/** Follows the centre line of the glyph, lifting the finger at each dead end. */
+export function traceGlyph(character: string): Stroke[] {
+  const remainingPoints = findCenterPoints(character);
+  const strokes: Stroke[] = [];
+  let position: Point = { x: 0, y: 0 };
+  while (remainingPoints.length > 0) {
+    const distances = remainingPoints.map(point =>
+      getDistance(position, point),
+    );
+    const minDistance = Math.min(...distances);
+    [position] = remainingPoints.splice(distances.indexOf(minDistance), 1);
+    if (minDistance > MAX_STEP_LENGTH) {
+      strokes.push([]);
+    }
+    strokes[strokes.length - 1].push(position);
+  }
+  return strokes.filter(stroke => stroke.length >= MIN_STROKE_POINT_COUNT);
+}
+
+/** Displaces `strokes` by a slow wave. `amplitude` is a fraction of the canvas. */
+export function addWobble(
+  strokes: Stroke[],
+  amplitude: number,
+  phase: number,
+): Stroke[] {
+  return strokes.map(stroke =>
+    stroke.map(({ x, y }, index) => ({
+      x: x + amplitude * Math.sin(phase + index / 4),
+      y: y + amplitude * Math.cos(phase * 2 + index / 5),
+    })),
+  );
+}
+
+/** A zigzag of `lineCount` lines over the glyph's area, rotated by `angle` radians. */
+export function createZigzag(lineCount: number, angle: number): Stroke {
+  return Array.from({ length: lineCount + 1 }, (_, index) => {
+    const along = index % 2 ? 0.36 : -0.36;
+    const across = 0.72 * (index / lineCount - 0.5);
+    return {
+      x: 0.5 + along * Math.cos(angle) - across * Math.sin(angle),
+      y: 0.5 + along * Math.sin(angle) + across * Math.cos(angle),
+    };
+  });
+}
+
+/** A spiral of `turnCount` turns from the centre to the edge of the glyph's area. */
+export function createSpiral(turnCount: number): Stroke {
+  const pointCount = turnCount * 24;
+  return Array.from({ length: pointCount }, (_, index) => {
+    const fraction = index / pointCount;
+    const angle = 2 * Math.PI * turnCount * fraction;
+    return {
+      x: 0.5 + 0.33 * fraction * Math.cos(angle),
+      y: 0.5 + 0.4 * fraction * Math.sin(angle),
+    };
+  });
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { lessonStrings } from '../../localization/lessonStrings';
+import { getLatinText, getName } from '../../services/lessons/symbolLabels';
+import { AudioTile } from './AudioTile';
+import { CardFrame } from './CardFrame';
+import { Glyph } from './Glyph';
+import { useAutoPlay } from './useLessonServices';
+
+/** Shows two look-alike letters side by side. */
+export function ComparisonCard({ letters }: { letters: string }): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(lessonStrings);
+  const language = useUiLanguage();
+  useAutoPlay(letters);
+
+  return (
+    <CardFrame badge={strings.badges.comparison}>
+      <View style={tw`self-stretch flex-row gap-3`}>
+        {[...letters].map(letter => (
+          <AudioTile key={letter} text={letter} style={tw`flex-1 gap-1 pb-4`}>
+            <Glyph text={letter} size={104} color="primary" />
+            <AppText variant="heading">{getName(letter, language)}</AppText>
+            <AppText color="textSecondary">{`“${getLatinText(
+              letter,
+            )}”`}</AppText>
+          </AudioTile>
+        ))}
+      </View>
+      <AppText color="textSecondary" style={tw`text-center`}>
+        {strings.comparisonHint}
+      </AppText>
+    </CardFrame>
+  );
+}

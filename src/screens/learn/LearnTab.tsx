@@ -1,0 +1,20 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import { useStackOptions } from '../../navigation/useStackOptions';
+import { AlphabetChartScreen } from './AlphabetChartScreen';
+import type { LearnParamList } from './learnRoutes';
+import { LessonListScreen } from './LessonListScreen';
+import { SymbolScreen } from './SymbolScreen';
+
+const Stack = createStackNavigator<LearnParamList>();
+
+export function LearnTab(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="LessonList" component={LessonListScreen} />
+      <Stack.Screen name="AlphabetChart" component={AlphabetChartScreen} />
+      <Stack.Screen name="Symbol" component={SymbolScreen} />
+    </Stack.Navigator>
+  );
+}

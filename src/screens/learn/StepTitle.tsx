@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { useIsCompact } from './useIsCompact';
+
+/** The title is already large, and at a higher scale would push the exercise off the screen. */
+const MAX_TITLE_SCALE = 1.4;
+
+export function StepTitle({ title }: { title: string }): ReactElement {
+  return (
+    <AppText
+      role="heading"
+      variant="heading"
+      size={useIsCompact() ? 20 : 24}
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+    >
+      {title}
+    </AppText>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { lessonStrings } from '../../localization/lessonStrings';
+import { EMPTY_TRACING } from '../../services/lessons/tracing';
+import { StepFooter } from './StepFooter';
+import { StepTitle } from './StepTitle';
+import { TracingCanvas } from './TracingCanvas';
+import { useGuardedPress } from './useGuardedPress';
+import { useAutoPlay } from './useLessonServices';
+
+const VERDICT_STYLES = {
+  incomplete: {
+    icon: 'brush',
+    color: 'textSecondary',
+    background: 'background',
+  },
+  offGlyph: {
+    icon: 'refresh-circle',
+    color: 'warning',
+    background: 'warningTint',
+  },
+  passed: {
+    icon: 'checkmark-circle',
+    color: 'success',
+    background: 'successTint',
+  },
+} as const;
+
+const MAX_HINT_SCALE = 1.3;
+
+interface TracingStepProps {
+  character: string;
+  onContinue: () => void;
+}
+
+export function TracingStep({
+  character,
+  onContinue,
+}: TracingStepProps): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(lessonStrings);
+  const guardPress = useGuardedPress();
+  const [tracing, setTracing] = useState(EMPTY_TRACING);
+  const isPassed = tracing.verdict === 'passed';
+  const { icon, color, background } = VERDICT_STYLES[tracing.verdict];
+  useAutoPlay(isPassed ? character : '');
+
+  return (
+    <>
+      <View style={tw`flex-row items-center pl-4 pr-2 pb-1`}>
+        <View style={tw`flex-1`}>
+          <StepTitle title={strings.traceTitle} />
+        </View>
+        <IconButton
+          icon="refresh"
+          label={strings.clear}
+          color="primary"
+          isDisabled={tracing.strokes.length === 0}
+          onPress={() => setTracing(EMPTY_TRACING)}
+        />
+      </View>
+      <TracingCanvas
+        character={character}
+        tracing={tracing}
+        onUpdate={setTracing}
+      />
+      <View style={tw`h-3`} />
+      <StepFooter background={background}>
+        {/* A fixed height keeps the canvas still when the hint changes during a stroke. */}
+        <View
+          aria-live="polite"
+          style={tw`flex-row items-center gap-2 h-14 -my-2`}
+        >
+          <Icon name={icon} size={26} color={color} />
+          <AppText
+            isBold={isPassed}
+            size={isPassed ? 20 : 15}
+            color={color}
+            maxFontSizeMultiplier={MAX_HINT_SCALE}
+            style={tw`flex-1`}
+          >
+            {strings.traceVerdicts[tracing.verdict]}
+          </AppText>
+        </View>
+        <Button
+          variant={isPassed ? 'success' : 'tinted'}
+          icon="arrow-forward"
+          label={isPassed ? strings.continue : strings.skip}
+          onPress={guardPress(onContinue)}
+        />
+      </StepFooter>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { createServiceHook } from '../../context/PlatformContext';
+import { createClipPlayer } from '../../services/lessons/clipPlayer';
+import { getClips } from '../../services/lessons/clips';
+import { createProgressService } from '../../services/lessons/progressService';
+
+export const useProgressService = createServiceHook(platform =>
+  createProgressService(platform.stores.app),
+);
+
+export const useClipPlayer = createServiceHook(({ audio, lifecycle }) => {
+  const player = createClipPlayer(audio);
+  lifecycle.subscribe(isForeground => {
+    if (!isForeground) {
+      player.stop();
+    }
+  });
+  return player;
+});
+
+/**
+ * Plays the clips of `text` whenever it changes; an empty `text` plays nothing.
+ * All playback stops when the component unmounts or its screen loses focus.
+ */
+export function useAutoPlay(text: string): void {
+  const player = useClipPlayer();
+  useFocusEffect(
+    useCallback(() => {
+      player.playClips(getClips(text));
+      return player.stop;
+    }, [player, text]),
+  );
+}
