@@ -1,0 +1,57 @@
+/** Writes the fixtures of the Kotlin and Swift protocol tests into `build/`. */
+import path from 'node:path';
+import {
+  LAYER_NAMES,
+  MAX_TEXT_AFTER_LENGTH,
+  MAX_TEXT_BEFORE_LENGTH,
+  MIN_TEXT_SCALE,
+  type EngineCommand,
+  type EngineEvent,
+} from '../../src/engine/protocol';
+import { stringifyAsciiJson } from '../../src/engine/storage';
+import { writeOutputFile } from '../build/writeOutputFile';
+import { formatKotlinFixtures } from './formatKotlinFixtures';
+import {
+  getCommandSamples,
+  getEventSamples,
+  getIgnoredCommandSamples,
+  type HostName,
+} from './protocolSamples';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build');
+
+interface HostFixtures {
+  events: EngineEvent[];
+  commands: EngineCommand[];
+  ignoredCommands: EngineCommand[];
+  constants: object;
+}
+
+function createFixtures(host: HostName): HostFixtures {
+  return {
+    events: getEventSamples(host),
+    commands: getCommandSamples(host),
+    ignoredCommands: getIgnoredCommandSamples(host),
+    constants: {
+      MAX_TEXT_BEFORE_LENGTH,
+      MAX_TEXT_AFTER_LENGTH,
+      MIN_TEXT_SCALE,
+      LAYER_NAMES,
+    },
+  };
+}
+
+const android = createFixtures('android');
+writeOutputFile(
+  path.join(OUTPUT_DIRECTORY, 'protocolFixtures.json'),
+  stringifyAsciiJson({ android, ios: createFixtures('ios') }),
+);
+writeOutputFile(
+  path.join(OUTPUT_DIRECTORY, 'ProtocolFixtures.kt'),
+  formatKotlinFixtures({
+    event: android.events,
+    command: android.commands,
+    ignoredCommand: android.ignoredCommands,
+    constant: [android.constants],
+  }),
+);
