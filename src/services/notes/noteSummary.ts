@@ -4,8 +4,8 @@ import { truncateText } from './textCounts';
 
 /** More than a line of a list row shows, on the widest screen. */
 const MAX_LINE_CHARACTER_COUNT = 100;
-/** Only this much text is read for a line, so that a long note costs no more than a short one. */
-const LINE_SOURCE_LENGTH = 500;
+/** Only this much text is read for a line. It holds a line of the longest emoji, of 15 UTF-16 units. */
+const LINE_SOURCE_LENGTH = MAX_LINE_CHARACTER_COUNT * 16;
 /** A match within this many characters of a line's start is visible on a narrow screen. */
 const VISIBLE_MATCH_OFFSET = 12;
 const NOTE_SEPARATOR = '\n\n———\n\n';

@@ -13,9 +13,12 @@ const CHARACTER = new RegExp(
 /** Runs of characters that never join the one before them, which need no match each. */
 const SIMPLE_CHARACTERS = /[\n -~᱐-᱿]{3,}/g;
 
-/** A word continues across one ASCII substitute for a mark, as in ᱠᱟ.ᱢᱤ and ᱢᱮᱱᱟᱜ-ᱟ. */
+/**
+ * A word continues across the ASCII substitutes for marks, as in ᱠᱟ.ᱢᱤ and
+ * ᱢᱮᱱᱟᱜ-ᱟ. U+FE0F turns a letter or digit into an emoji, which is no word.
+ */
 const WORD =
-  /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:[-.:~'’\u00ad\u200b-\u200d]{1,3}[\p{L}\p{N}][\p{L}\p{N}\p{M}]*)*/gu;
+  /[\p{L}\p{N}](?!\ufe0f)[\p{L}\p{N}\p{M}]*(?:[-.:~'’\u00ad\u200b-\u200d]{1,3}[\p{L}\p{N}][\p{L}\p{N}\p{M}]*)*/gu;
 
 /** Longer than any emoji, so that text beyond it cannot change how an edit counts. */
 const EDIT_CONTEXT_LENGTH = 64;

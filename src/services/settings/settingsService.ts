@@ -49,8 +49,15 @@ export function createSettingsService(
     },
     clearLearnedWords() {
       // The counter goes first: a running keyboard checks it before each write.
-      writeValue(SETTINGS_STORE_KEYS.clearCounter, readClearCounter(store) + 1);
-      eraseLearningStore?.();
+      try {
+        writeValue(
+          SETTINGS_STORE_KEYS.clearCounter,
+          readClearCounter(store) + 1,
+        );
+      } finally {
+        // Erasing needs no free space, so a full disk does not keep the words.
+        eraseLearningStore?.();
+      }
     },
   };
 }

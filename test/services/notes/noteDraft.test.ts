@@ -1,0 +1,73 @@
+import { createNoteDraft } from '../../../src/services/notes/noteDraft';
+import { createNote, startNotes } from './notesFixture';
+
+const LIMIT = 100_000;
+
+function openDraft(body) {
+  const { service } = startNotes(JSON.stringify([createNote('a', body)]));
+  return { service, draft: createNoteDraft(service, 'a') };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('accepts exactly 100,000 characters', () => {
+  const { draft } = openDraft('ᱚ'.repeat(LIMIT - 1));
+  draft.changeText('ᱚ'.repeat(LIMIT));
+  expect(draft.state.getValue()).toMatchObject({
+    characterCount: LIMIT,
+    wasInputLimited: false,
+  });
+});
+
+it('blocks a keystroke beyond the limit, and saves nothing', () => {
+  const { draft, service } = openDraft('ᱚ'.repeat(LIMIT));
+  draft.changeText('ᱚ'.repeat(LIMIT) + 'ᱞ');
+  expect(draft.state.getValue()).toMatchObject({
+    characterCount: LIMIT,
+    wasInputLimited: true,
+  });
+  expect(service.saveStatus.getValue()).toBe('saved');
+});
+
+it('removes the notice at the next accepted edit', () => {
+  const { draft } = openDraft('ᱚ'.repeat(LIMIT));
+  draft.changeText('ᱚ'.repeat(LIMIT + 1));
+  draft.changeText('ᱚ'.repeat(LIMIT - 1));
+  expect(draft.state.getValue().wasInputLimited).toBe(false);
+});
+
+it('cuts a long paste between two emoji', () => {
+  const body = 'ᱚ'.repeat(LIMIT - 2);
+  const { draft, service } = openDraft(body);
+  draft.changeText(body + '🇮🇳👨‍👩‍👧👍🏽');
+  expect(service.getBody('a').slice(body.length)).toBe('🇮🇳👨‍👩‍👧');
+});
+
+it('keeps the text after a long paste that begins like it', () => {
+  const { draft, service } = openDraft('start ᱚᱞ end');
+  draft.setSelection(6, 6);
+  draft.changeText(`start ᱚ${'ᱛ'.repeat(LIMIT)}ᱚᱞ end`);
+  expect(service.getBody('a').replace(/ᱛ+/, '_')).toBe('start ᱚ_ᱚᱞ end');
+  expect(draft.state.getValue().characterCount).toBe(LIMIT);
+});
+
+it('gives a paste the room of the selection that it replaces', () => {
+  const rest = 'ᱚ'.repeat(LIMIT - 3);
+  const { draft, service } = openDraft(`abc${rest}`);
+  draft.setSelection(0, 3);
+  draft.changeText(`12345${rest}`);
+  expect(service.getBody('a').slice(0, 4)).toBe('123ᱚ');
+});
+
+it('refuses a long input that did not happen at the selection', () => {
+  const { draft, service } = openDraft('start end');
+  draft.changeText(`start ${'ᱛ'.repeat(LIMIT)}end`);
+  expect(service.getBody('a')).toBe('start end');
+});
+
+it('lets a stored note that is too long be shortened', () => {
+  const { draft } = openDraft('ᱚ'.repeat(LIMIT + 10));
+  draft.changeText('ᱚ'.repeat(LIMIT + 9));
+  expect(draft.state.getValue().characterCount).toBe(LIMIT + 9);
+});

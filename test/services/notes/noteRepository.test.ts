@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+
+import { serializeNoteList } from '../../../src/services/notes/noteListFormat';
+import {
+  createNote,
+  getBodies,
+  getBodiesAfterRestart,
+  startNotes,
+} from './notesFixture';
+
+const FIRST = createNote('a', 'first', '2026-01-03T00:00:00.000Z');
+const SECOND = createNote('b', 'second', '2026-01-02T00:00:00.000Z');
+const THIRD = createNote('c', 'third', '2026-01-01T00:00:00.000Z');
+const LIST_JSON = serializeNoteList([FIRST, SECOND, THIRD], []);
+const ALL_BODIES = ['first', 'second', 'third'];
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2026-02-01T00:00:00Z') }));
+afterEach(() => jest.useRealTimers());
+
+describe('a damaged list', () => {
+  it.each([
+    ['truncated', LIST_JSON.slice(0, 40)],
+    ['empty', ''],
+    ['not a list', '{"notes":1}'],
+    ['missing', null],
+    ['an earlier version', serializeNoteList([THIRD], [])],
+  ])('falls back to the backup, with a notice, if it is %s', (_, mainJson) => {
+    const { service } = startNotes(mainJson, LIST_JSON);
+    expect(getBodies(service)).toEqual(ALL_BODIES);
+    expect(service.hasRecoveryNotice.getValue()).toBe(true);
+  });
+
+  it('is kept under its own key after later saves', () => {
+    const { app, service } = startNotes('[{"id', LIST_JSON);
+    for (const body of ['new', 'newer']) {
+      service.setBody('d', body);
+      service.saveChanges();
+    }
+    expect(app.getString('damagedNotes.1')).toBe('[{"id');
+    expect(app.getString('damagedNotes.2')).toBeNull();
+  });
+
+  it('does not replace an earlier damaged list', () => {
+    const { app } = startNotes('[{"id', LIST_JSON);
+    app.setString('damagedNotes.1', 'earlier');
+    jest.runAllTimers();
+    expect(app.getString('damagedNotes.1')).toBe('earlier');
+    expect(app.getString('damagedNotes.2')).toBe('[{"id');
+  });
+
+  it('is not overwritten while its copy cannot be stored', () => {
+    const { app, service } = startNotes('[{"id', LIST_JSON);
+    const { setString } = app;
+    app.setString = (key, value) => {
+      app.isFull = key.startsWith('damaged');
+      setString(key, value);
+    };
+    service.saveChanges();
+    expect(app.getString('notes')).toBe('[{"id');
+  });
+
+  it('is repaired without any edit', () => {
+    const { app } = startNotes('[{"id', LIST_JSON);
+    jest.runAllTimers();
+    expect(app.getString('notes')).toBe(LIST_JSON);
+  });
+
+  it('loses no note, wherever it is truncated', () => {
+    for (let length = 0; length < LIST_JSON.length; length++) {
+      expect(
+        getBodies(startNotes(LIST_JSON.slice(0, length), LIST_JSON).service),
+      ).toEqual(ALL_BODIES);
+    }
+  });
+});
+
+describe('a damaged backup', () => {
+  it('is rewritten without a notice while the main list is whole', () => {
+    const { notesBackup, service } = startNotes(LIST_JSON, 'garbage');
+    jest.runAllTimers();
+    expect(service.hasRecoveryNotice.getValue()).toBe(false);
+    expect(notesBackup.getString('notes')).toBe(LIST_JSON);
+  });
+
+  it('combines its whole lines with those of a damaged main list', () => {
+    const { service } = startNotes(
+      LIST_JSON.replace('first"', ''),
+      LIST_JSON.replace('third"', ''),
+    );
+    expect(getBodies(service)).toEqual(ALL_BODIES);
+  });
+
+  it('is kept if the main list is damaged too', () => {
+    const { app } = startNotes('damaged main', 'damaged backup');
+    jest.runAllTimers();
+    expect(app.getString('damagedNotes.2')).toBe('damaged backup');
+  });
+});
+
+describe('an invalid note', () => {
+  const INVALID_ENTRIES = [null, 7, { id: 'x', body: ['text'] }];
+
+  it('does not hide the others', () => {
+    const { service } = startNotes(
+      JSON.stringify([FIRST, ...INVALID_ENTRIES, SECOND]),
+    );
+    expect(getBodies(service)).toEqual(['first', 'second']);
+  });
+
+  it('is written back unchanged', () => {
+    const { app, service } = startNotes(
+      JSON.stringify([FIRST, ...INVALID_ENTRIES]),
+    );
+    service.deleteNote('a');
+    expect(JSON.parse(app.getString('notes'))).toEqual(INVALID_ENTRIES);
+  });
+
+  it.each([
+    ['no id', { ...SECOND, id: undefined }],
+    ['a repeated id', { ...SECOND, id: 'a' }],
+    ['an invalid time', { ...SECOND, updatedAt: 'yesterday' }],
+  ])('still shows its text if it has %s', (_, entry) => {
+    expect(
+      getBodies(startNotes(JSON.stringify([FIRST, entry])).service),
+    ).toEqual(['first', 'second']);
+  });
+
+  it('is replaced by its valid version in the backup', () => {
+    const { service } = startNotes(
+      LIST_JSON.replace('"second"', 'null'),
+      LIST_JSON,
+    );
+    expect(getBodies(service)).toEqual(ALL_BODIES);
+  });
+});
+
+it('keeps the fields that a later release added to a note', () => {
+  const { app, service } = startNotes(
+    JSON.stringify([{ ...FIRST, isPinned: true }]),
+  );
+  service.setBody('a', 'edited');
+  service.saveChanges();
+  expect(JSON.parse(app.getString('notes'))).toMatchObject([
+    { body: 'edited', isPinned: true },
+  ]);
+});
+
+it('loses no undeleted note if the app is killed between any two store operations', () => {
+  const edit = fc.record({
+    noteId: fc.constantFrom('a', 'b', 'd'),
+    isDeletion: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(edit, { maxLength: 6 }), edits => {
+      const { app, notesBackup, device, service } = startNotes(LIST_JSON);
+      const bodiesAtEachKill = [];
+      for (const store of [app, notesBackup]) {
+        for (const method of ['setString', 'erase']) {
+          const operate = store[method];
+          store[method] = (...parameters) => {
+            operate(...parameters);
+            bodiesAtEachKill.push(getBodiesAfterRestart(device));
+          };
+        }
+      }
+      edits.forEach(({ noteId, isDeletion }, index) => {
+        jest.setSystemTime(Date.now() + 1);
+        if (isDeletion) {
+          service.deleteNote(noteId);
+        } else {
+          service.setBody(noteId, `edit ${index}`);
+          service.saveChanges();
+        }
+      });
+      bodiesAtEachKill.forEach(bodies => expect(bodies).toContain('third'));
+      expect(getBodiesAfterRestart(device)).toEqual(getBodies(service));
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
