@@ -11,7 +11,7 @@ export interface Token {
 const MAX_WORD_LENGTH = 32;
 
 const OL_CHIKI_WORD = '[ᱚ-ᱷ][ᱚ-ᱽ]*';
-const LATIN_LETTER = '[A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ]';
+const LATIN_LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ]';
 const LATIN_WORD = `${LATIN_LETTER}+(?:'${LATIN_LETTER}+)*`;
 const SENTENCE_END = '[᱾᱿.?!\\n]';
 const PUNCTUATION = `[-–—,;:…"“”‘'()[\\]ᱸ-ᱽ]`;

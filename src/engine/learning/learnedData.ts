@@ -1,0 +1,160 @@
+import { isSentenceStart } from '../prediction/modelFormat';
+import type { EngineHost } from '../protocol';
+import { readClearCounter } from '../settings';
+import { FORMAT_VERSION_KEY, type KeyValueStore } from '../storage';
+import { LearnedBigrams } from './learnedBigrams';
+import { LearnedWords, type WordUsage } from './learnedWords';
+import { RemovedWords } from './removedWords';
+
+export const MAX_WORD_COUNT = 20000;
+export const MAX_BIGRAM_COUNT = 50000;
+/** Eviction reads every shard, so it frees room for many batches at once. */
+const KEPT_SHARE_AFTER_EVICTION = 0.99;
+
+const FORMAT_VERSION = '1';
+/** The value of the settings' clear counter when this store was started. */
+const CLEAR_COUNTER_KEY = 'clearCounter';
+
+/** Everything that the keyboard learns, and its persistence. */
+export class LearnedData {
+  words!: LearnedWords;
+  bigrams!: LearnedBigrams;
+  removedWords!: RemovedWords;
+  hasUnsavedChanges = false;
+
+  private readonly store: KeyValueStore;
+  private readonly settingsStore: KeyValueStore;
+  private clearCounter: number;
+  /** Removed words that the store may still hold. */
+  private readonly wordsToPurge = new Set<string>();
+
+  constructor(host: EngineHost) {
+    this.store = host.openStore('learning');
+    this.settingsStore = host.openStore('settings');
+    this.clearCounter = readClearCounter(this.settingsStore);
+    this.openTables();
+  }
+
+  /** `word` and `previousWord` are lowercase. */
+  addWord(word: string, previousWord: string | null, usage: WordUsage): void {
+    // A previous word that is not learned may be pasted, private or removed.
+    if (
+      previousWord !== null &&
+      (isSentenceStart(previousWord) || this.words.getCount(previousWord) > 0)
+    ) {
+      this.bigrams.addBigram(previousWord, word);
+    }
+    this.words.addWord(word, usage);
+    this.hasUnsavedChanges = true;
+  }
+
+  removeWord(word: string): void {
+    this.removedWords.add(word);
+    this.wordsToPurge.add(word);
+    this.hasUnsavedChanges = true;
+  }
+
+  /** Discards everything if the user chose "Clear learned words" since the last call. */
+  applyClearRequest(): void {
+    const clearCounter = readClearCounter(this.settingsStore);
+    if (clearCounter !== this.clearCounter) {
+      this.clearCounter = clearCounter;
+      this.wordsToPurge.clear();
+      this.hasUnsavedChanges = false;
+      this.openTables();
+    }
+  }
+
+  save(timeMs: number): void {
+    this.applyClearRequest();
+    if (!this.hasUnsavedChanges) {
+      return;
+    }
+    try {
+      this.writeBatch(Math.floor(timeMs / 1000));
+      this.hasUnsavedChanges = false;
+    } catch {
+      // The store is full or unavailable. The next save writes the batch again.
+    }
+  }
+
+  private openTables(): void {
+    if (!this.hasCurrentHeader()) {
+      this.eraseStore();
+    }
+    this.words = new LearnedWords(this.store);
+    this.bigrams = new LearnedBigrams(this.store);
+    this.removedWords = new RemovedWords(this.store);
+  }
+
+  private hasCurrentHeader(): boolean {
+    return (
+      this.store.getString(FORMAT_VERSION_KEY) === FORMAT_VERSION &&
+      this.store.getString(CLEAR_COUNTER_KEY) === String(this.clearCounter)
+    );
+  }
+
+  private eraseStore(): void {
+    try {
+      this.store.erase();
+    } catch {
+      // The header stays outdated, so the next start erases again.
+    }
+  }
+
+  private writeHeader(): void {
+    this.store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
+    this.store.setString(CLEAR_COUNTER_KEY, String(this.clearCounter));
+  }
+
+  private writeBatch(timeSeconds: number): void {
+    const tables = [this.words.table, this.bigrams.table];
+    const hasRemovals = this.wordsToPurge.size > 0;
+    if (hasRemovals) {
+      this.purgeRemovedWords();
+    }
+    const hasEvictions = this.evictRows();
+    if (!this.hasCurrentHeader()) {
+      this.writeHeader();
+    }
+    if (hasRemovals) {
+      this.removedWords.save();
+    }
+    tables.forEach(table => table.save(timeSeconds));
+    this.wordsToPurge.clear();
+    if (hasRemovals || hasEvictions) {
+      tables.forEach(table => table.unloadShards());
+    }
+  }
+
+  /** The store appends, so only a rewrite makes a removed word unreadable. */
+  private purgeRemovedWords(): void {
+    const { words, bigrams, wordsToPurge } = this;
+    // This throws before anything is erased if the store is full.
+    this.removedWords.save();
+    const learnedWords = words.table.removeRows(({ keys }, index) =>
+      wordsToPurge.has(keys[index]),
+    );
+    if (learnedWords.length > 0) {
+      bigrams.removeWords(wordsToPurge);
+      words.table.markAllUnsaved();
+      bigrams.table.markAllUnsaved();
+      this.store.erase();
+    }
+  }
+
+  /** Returns whether a table was over its cap. */
+  private evictRows(): boolean {
+    const { words, bigrams } = this;
+    const hasExcessWords = words.table.getRowCount() > MAX_WORD_COUNT;
+    if (hasExcessWords) {
+      const keptCount = MAX_WORD_COUNT * KEPT_SHARE_AFTER_EVICTION;
+      bigrams.removeWords(new Set(words.table.evictRows(keptCount)));
+    }
+    const hasExcessBigrams = bigrams.table.getRowCount() > MAX_BIGRAM_COUNT;
+    if (hasExcessBigrams) {
+      bigrams.table.evictRows(MAX_BIGRAM_COUNT * KEPT_SHARE_AFTER_EVICTION);
+    }
+    return hasExcessWords || hasExcessBigrams;
+  }
+}

@@ -1,0 +1,90 @@
+import type { Lexicon, Script } from '../../language/lexicon';
+import { MARKS } from '../../language/olChiki';
+import type { KeyNeighbours } from './types';
+
+/** How likely each error is, relative to typing the word's own spelling. */
+const OMITTED_MARK_WEIGHT = 0.05;
+const CONFUSED_LETTER_WEIGHT = 0.02;
+const NEIGHBOURING_KEY_WEIGHT = 0.002;
+
+/** A shorter prefix is one key away from too many others. */
+const MIN_NEIGHBOURING_KEY_PREFIX_LENGTH = 3;
+
+const OMITTED_MARKS: Record<Script, string> = { olchiki: MARKS, latin: "'" };
+
+const CONFUSABLE_LETTERS: Record<string, string | undefined> = {
+  ᱛ: 'ᱴ',
+  ᱴ: 'ᱛ',
+  ᱫ: 'ᱰ',
+  ᱰ: 'ᱫ',
+  ᱚ: 'ᱳ',
+  ᱳ: 'ᱚ',
+  ᱣ: 'ᱶ',
+  ᱶ: 'ᱣ',
+  ᱸ: 'ᱺ',
+  ᱹ: 'ᱺ',
+};
+
+export interface CorrectedPrefix {
+  prefix: string;
+  weight: number;
+}
+
+/**
+ * Returns the prefixes in `lexicon` that `typedPrefix` may stand for, most
+ * likely first. Each differs from it by omitted marks and at most one letter.
+ */
+export function findCorrectedPrefixes(
+  typedPrefix: string,
+  script: Script,
+  lexicon: Lexicon,
+  keyNeighbours: KeyNeighbours,
+): CorrectedPrefix[] {
+  const corrections: CorrectedPrefix[] = [];
+  const allowsNeighbours =
+    typedPrefix.length >= MIN_NEIGHBOURING_KEY_PREFIX_LENGTH;
+
+  function extendPrefix(
+    prefix: string,
+    position: number,
+    weight: number,
+    hasSubstitution: boolean,
+  ): void {
+    if (!lexicon.hasPrefix(prefix)) {
+      return;
+    }
+    if (position === typedPrefix.length) {
+      corrections.push({ prefix, weight });
+      return;
+    }
+    const character = typedPrefix[position];
+    const next = position + 1;
+    extendPrefix(prefix + character, next, weight, hasSubstitution);
+    if (weight <= NEIGHBOURING_KEY_WEIGHT) {
+      return;
+    }
+    for (const mark of position > 0 ? OMITTED_MARKS[script] : '') {
+      const markWeight = Math.min(weight, OMITTED_MARK_WEIGHT);
+      extendPrefix(
+        prefix + mark + character,
+        next,
+        markWeight,
+        hasSubstitution,
+      );
+    }
+    const confusedLetter = CONFUSABLE_LETTERS[character];
+    if (confusedLetter && !hasSubstitution) {
+      extendPrefix(prefix + confusedLetter, next, CONFUSED_LETTER_WEIGHT, true);
+    }
+    if (weight === 1 && allowsNeighbours) {
+      for (const neighbour of keyNeighbours.get(character) ?? '') {
+        extendPrefix(prefix + neighbour, next, NEIGHBOURING_KEY_WEIGHT, true);
+      }
+    }
+  }
+
+  extendPrefix('', 0, 1, false);
+  return corrections
+    .filter(correction => correction.weight < 1)
+    .sort((first, second) => second.weight - first.weight);
+}

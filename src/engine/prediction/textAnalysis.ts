@@ -1,0 +1,139 @@
+/** Reads the words at the cursor. Only the last few runs of text are examined. */
+import type { Script } from '../../language/lexicon';
+import {
+  normalizeSpelling,
+  type WordFrequencies,
+} from '../../language/spelling';
+import {
+  getWordScript,
+  isCodeOrAddress,
+  isWord,
+  tokenize,
+  type Token,
+} from '../../language/tokenizer';
+import { SENTENCE_STARTS } from './modelFormat';
+
+/** Enough for a word, a spaced quotation mark and a spaced comma before it. */
+const CONTEXT_RUN_COUNT = 3;
+
+const WORD_CHARACTERS: Record<Script, RegExp> = {
+  olchiki: /[-.:~ᱚ-ᱽ\u00ad\u200b-\u200f\u2060\ufeff]/,
+  latin: /['’A-Za-zÀ-ÖØ-öø-ɏ\u00ad\u200b-\u200f\u2060\ufeff]/,
+};
+
+export interface UnfinishedWord {
+  /** As typed, with any ASCII substitutes. Empty between words. */
+  typedText: string;
+  /** The clean spelling, in lowercase. */
+  prefix: string;
+}
+
+export interface WordInContext {
+  /** The clean spelling, in the typed case. */
+  word: string;
+  previousWord: string | null;
+}
+
+/** Returns the text after the last whitespace. */
+export function getLastRun(text: string): string {
+  return getTrailingText(text, /[\S\ufeff]/);
+}
+
+function getTrailingText(text: string, characterPattern: RegExp): string {
+  let start = text.length;
+  while (start > 0 && characterPattern.test(text[start - 1])) {
+    start--;
+  }
+  return text.slice(start);
+}
+
+/**
+ * Returns the word of `script` that ends at the cursor, or null inside a
+ * number or an address. `isMarkLikely` tells whether the final substitute of
+ * a clean `prefix` is a mark, as in `ᱠᱟ.`, and not punctuation.
+ */
+export function getUnfinishedWord(
+  textBefore: string,
+  script: Script,
+  isMarkLikely: (prefix: string) => boolean,
+): UnfinishedWord | null {
+  const run = getLastRun(textBefore);
+  if (isCodeOrAddress(run.replace(/^.*[᱾᱿]/, ''))) {
+    return /[.?!]$/.test(run) ? { typedText: '', prefix: '' } : null;
+  }
+  const trailingText = getTrailingText(run, WORD_CHARACTERS[script]);
+  // The longest ending that is a word: a quotation mark or a period may precede it.
+  for (let start = 0; start < trailingText.length; start++) {
+    const typedText = trailingText.slice(start);
+    // With a letter after it, a final substitute or apostrophe is part of the word.
+    const word = normalizeSpelling(
+      typedText + (script === 'latin' ? 'a' : 'ᱟ'),
+    );
+    const prefix = word.slice(0, -1).toLowerCase();
+    if (isWord(word)) {
+      return /[-.:]$/.test(typedText) && !isMarkLikely(prefix)
+        ? { typedText: '', prefix: '' }
+        : { typedText, prefix };
+    }
+  }
+  return { typedText: '', prefix: '' };
+}
+
+function tokenizeEnd(text: string, frequencies: WordFrequencies): Token[] {
+  const runs = text.split(' ').filter(run => run !== '');
+  return tokenize(runs.slice(-CONTEXT_RUN_COUNT).join(' '), frequencies);
+}
+
+/**
+ * Returns the context of the word at `tokens[index]`: the lowercase word before
+ * it, a sentence start, or null at the start of the field and after a number,
+ * an address or a word of the other script.
+ */
+export function findPreviousWord(
+  tokens: Token[],
+  index: number,
+  script: Script,
+): string | null {
+  do {
+    index--;
+  } while (tokens[index]?.kind === 'punctuation');
+  const token: Token | undefined = tokens[index];
+  if (token?.kind === 'sentenceEnd') {
+    return SENTENCE_STARTS[script];
+  }
+  return token?.kind === 'word' && getWordScript(token.text) === script
+    ? token.text.toLowerCase()
+    : null;
+}
+
+/** Returns the context of a word that follows `text`; see `findPreviousWord`. */
+export function getPreviousWord(
+  text: string,
+  script: Script,
+  frequencies: WordFrequencies,
+): string | null {
+  const tokens = tokenizeEnd(text, frequencies);
+  return findPreviousWord(tokens, tokens.length, script);
+}
+
+/** Returns the words in the last `length` code units of `text`, which hold no space. */
+export function getLastWords(
+  text: string,
+  length: number,
+  frequencies: WordFrequencies,
+): WordInContext[] {
+  const start = text.length - length;
+  const earlierTokens = tokenizeEnd(text.slice(0, start), frequencies);
+  const tokens = [
+    ...earlierTokens,
+    ...tokenize(text.slice(start), frequencies),
+  ];
+  return tokens.flatMap(({ kind, text: word }, index) =>
+    kind === 'word' && index >= earlierTokens.length
+      ? {
+          word,
+          previousWord: findPreviousWord(tokens, index, getWordScript(word)),
+        }
+      : [],
+  );
+}
