@@ -1,0 +1,182 @@
+/** Merges the senses that several sources give one word, the modern and agreed ones first. */
+import type {
+  DictionaryEntry,
+  SourceId,
+} from '../../src/services/dictionary/dictionaryEntry';
+import { getBaseForms } from '../../src/services/dictionary/englishForms';
+import { getEnglishKey } from '../../src/services/dictionary/searchKeys';
+import type { Correction } from './corrections';
+import type { WeightedTerm } from './dictionaryTable';
+import { isVerbTerm } from './parseGloss';
+import type { SourceRow } from './readSources';
+
+const SOURCE_WEIGHTS: Record<SourceRow['sourceId'], number> = {
+  odisha: 4,
+  minegishi: 4,
+  wiktionary: 3,
+  hembram: 3,
+  campbell: 2,
+  cldr: 2,
+  gatitos: 1.5,
+};
+/** These sources write a verb without "to", so their terms show no part of speech. */
+const BARE_VERB_SOURCE_IDS: SourceId[] = ['hembram', 'cldr', 'gatitos'];
+/** Each later term of a gloss weighs this much of the one before it. */
+const POSITION_DECAY = 0.85;
+const MAX_SENSE_COUNT = 6;
+const MAX_TERM_COUNT = 4;
+
+interface Term {
+  text: string;
+  pos: DictionaryEntry['pos'];
+  /** The weight from each dictionary that has the term. */
+  support: Map<string, number>;
+  sourceIds: Set<SourceId>;
+}
+
+export interface MergedSenses {
+  senses: WeightedTerm[][];
+  pos: DictionaryEntry['pos'];
+  sourceIds: Set<SourceId>;
+}
+
+function getWeight(term: Term): number {
+  return [...term.support.values()].reduce((sum, weight) => sum + weight, 0);
+}
+
+function getHeadKey(text: string): string {
+  return getEnglishKey(text.split(' (')[0]);
+}
+
+/** Returns the term that `text` repeats, or adds one. A bare verb or an inflection repeats its base. */
+function findOrAddTerm(terms: Term[], text: string, mayBeVerb: boolean): Term {
+  const key = getHeadKey(text);
+  const keys = mayBeVerb ? [key, ...getBaseForms(key)] : [key];
+  const candidates = keys.flatMap(form =>
+    terms.filter(
+      term =>
+        getHeadKey(term.text) === form &&
+        (!term.text.includes('(') || !text.includes('(') || term.text === text),
+    ),
+  );
+  const term =
+    candidates.find(
+      candidate => isVerbTerm(candidate.text) === isVerbTerm(text),
+    ) ?? (mayBeVerb ? candidates[0] : undefined);
+  if (term) {
+    return term;
+  }
+  terms.push({ text, pos: '', support: new Map(), sourceIds: new Set() });
+  return terms[terms.length - 1];
+}
+
+/** Returns the senses of `row` as shared `terms`, and adds the row's support to them. */
+function addRow(terms: Term[], row: SourceRow): Term[][] {
+  // The Ol Chiki and Latin lists of GATITOS were translated separately.
+  const dictionaryName = `${row.sourceId}/${row.isConverted}`;
+  const hasBareVerbs = BARE_VERB_SOURCE_IDS.includes(row.sourceId);
+  let weight = SOURCE_WEIGHTS[row.sourceId];
+  return row.senses.map(sense =>
+    sense.terms.map(text => {
+      const term = findOrAddTerm(
+        terms,
+        text,
+        hasBareVerbs || isVerbTerm(sense.terms[0]),
+      );
+      term.support.set(
+        dictionaryName,
+        Math.max(weight, term.support.get(dictionaryName) ?? 0),
+      );
+      term.sourceIds.add(row.sourceId);
+      term.pos ||= isVerbTerm(term.text) ? 'verb' : sense.pos;
+      weight *= POSITION_DECAY;
+      return term;
+    }),
+  );
+}
+
+function addCorrection(terms: Term[], correction: Correction): Term[][] {
+  return correction.senses.map((sense, index) =>
+    sense.map(({ text, weight }) => {
+      const term = findOrAddTerm(terms, text, false);
+      term.support.set('correction', weight * POSITION_DECAY ** index);
+      return term;
+    }),
+  );
+}
+
+/** GATITOS translates English words out of context, so a better source must second its terms. */
+function isUnsupported(term: Term): boolean {
+  return term.support.size === 1 && term.sourceIds.has('gatitos');
+}
+
+function selectTerms(
+  terms: Term[],
+  correction: Correction | undefined,
+): Set<Term> {
+  const removedTerms = correction?.removedTerms ?? [];
+  const isEstablished = terms.some(
+    term => getWeight(term) > SOURCE_WEIGHTS.campbell && !isUnsupported(term),
+  );
+  return new Set(
+    terms.filter(
+      term =>
+        term.support.has('correction') ||
+        !(
+          removedTerms.includes('*') ||
+          removedTerms.includes(term.text) ||
+          (isEstablished && isUnsupported(term))
+        ),
+    ),
+  );
+}
+
+function sortByWeight(senses: Term[][]): Term[][] {
+  return senses
+    .map(sense => [...sense].sort((a, b) => getWeight(b) - getWeight(a)))
+    .sort((a, b) => getWeight(b[0]) - getWeight(a[0]));
+}
+
+export function mergeSenses(
+  rows: SourceRow[],
+  correction: Correction | undefined,
+): MergedSenses {
+  const terms: Term[] = [];
+  const correctedSenses = correction ? addCorrection(terms, correction) : [];
+  const sourceSenses = [...rows]
+    .sort(
+      (a, b) =>
+        Number(BARE_VERB_SOURCE_IDS.includes(a.sourceId)) -
+        Number(BARE_VERB_SOURCE_IDS.includes(b.sourceId)),
+    )
+    .flatMap(row => addRow(terms, row));
+  const unusedTerms = selectTerms(terms, correction);
+  const senses = [...correctedSenses, ...sortByWeight(sourceSenses)]
+    // A term stays in the first sense that has it.
+    .map(sense =>
+      sense.filter(term => unusedTerms.delete(term)).slice(0, MAX_TERM_COUNT),
+    )
+    .filter(sense => sense.length > 0);
+  const finalSenses = [
+    ...senses.slice(0, correctedSenses.length),
+    ...sortByWeight(senses.slice(correctedSenses.length)),
+  ].slice(0, MAX_SENSE_COUNT);
+  const finalTerms = finalSenses.flat();
+  const sourceIds = new Set(finalTerms.flatMap(term => [...term.sourceIds]));
+  if (
+    correction?.isModelLabelled &&
+    finalTerms.some(term => term.sourceIds.size === 0)
+  ) {
+    sourceIds.add('model');
+  }
+  return {
+    senses: finalSenses.map(sense =>
+      sense.map(term => ({
+        text: term.text,
+        weight: Math.max(1, Math.round(getWeight(term))),
+      })),
+    ),
+    pos: correction?.pos || (finalSenses[0]?.find(term => term.pos)?.pos ?? ''),
+    sourceIds,
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { commonStrings } from '../../localization/commonStrings';
+import { dictionaryStrings } from '../../localization/dictionaryStrings';
+
+interface LoadStatusScreenProps {
+  status: 'loading' | 'failed';
+  onRetry: () => void;
+}
+
+export function LoadStatusScreen({
+  status,
+  onRetry,
+}: LoadStatusScreenProps): ReactElement {
+  const { tw, colors } = useTheme();
+  const strings = useStrings(dictionaryStrings);
+  const { tabs, tryAgain } = useStrings(commonStrings);
+  return (
+    <Screen>
+      <ScreenTitle title={tabs.Dictionary} />
+      {status === 'loading' ? (
+        <ActivityIndicator
+          aria-label={strings.loading}
+          size="large"
+          color={colors.primary}
+          style={tw`flex-1`}
+        />
+      ) : (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={strings.loadFailedTitle}
+          message={strings.loadFailedMessage}
+        >
+          <Button label={tryAgain} icon="refresh" onPress={onRetry} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

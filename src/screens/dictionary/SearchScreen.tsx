@@ -1,0 +1,83 @@
+import {
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { KeyboardView } from '../../components/keyboard/KeyboardView';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SearchField } from '../../components/SearchField';
+import { useStrings } from '../../context/LocalizationContext';
+import { useTheme } from '../../context/ThemeContext';
+import { commonStrings } from '../../localization/commonStrings';
+import { dictionaryStrings } from '../../localization/dictionaryStrings';
+import type { DictionaryScreenProps } from './dictionaryRoutes';
+import { KeyboardToggle } from './KeyboardToggle';
+import { RecentLookups } from './RecentLookups';
+import { SearchResults } from './SearchResults';
+
+export function SearchScreen({
+  navigation,
+  dictionary,
+}: DictionaryScreenProps<'Search'>): ReactElement {
+  const { tw } = useTheme();
+  const strings = useStrings(dictionaryStrings);
+  const { tabs } = useStrings(commonStrings);
+  const [query, setQuery] = useState('');
+  const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  // The field shows each letter before the list renders its rows.
+  const deferredQuery = useDeferredValue(query.trim());
+
+  const openEntry = useCallback(
+    (entryId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('Entry', { entryId });
+    },
+    [navigation],
+  );
+
+  function toggleKeyboard(): void {
+    Keyboard.dismiss();
+    setIsKeyboardOpen(!isKeyboardOpen);
+  }
+
+  return (
+    <Screen>
+      {!isKeyboardOpen && <ScreenTitle title={tabs.Dictionary} />}
+      <View style={tw`px-4 pt-2 pb-3`}>
+        <SearchField
+          label={strings.searchLabel}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={() => setIsKeyboardOpen(false)}
+        >
+          <KeyboardToggle isOpen={isKeyboardOpen} onPress={toggleKeyboard} />
+        </SearchField>
+      </View>
+      {deferredQuery === '' ? (
+        <RecentLookups
+          dictionary={dictionary}
+          onOpenEntry={openEntry}
+          onSearch={setQuery}
+        />
+      ) : (
+        <SearchResults
+          dictionary={dictionary}
+          query={deferredQuery}
+          onOpenEntry={openEntry}
+        />
+      )}
+      {isKeyboardOpen && (
+        <KeyboardView
+          fieldKind="search"
+          text={query}
+          onChangeText={setQuery}
+          onSubmit={() => setIsKeyboardOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { createServiceHook } from '../../context/PlatformContext';
+import { createRecentLookupService } from '../../services/dictionary/recentLookups';
+
+export const useRecentLookupService = createServiceHook(platform =>
+  createRecentLookupService(platform.stores.app),
+);
