@@ -115,9 +115,13 @@ function convertPhoneme(
 export function convertArpabet(word: string, arpabet: string): string {
   const phonemes = arpabet.replace(/ #.*/, '').split(' ');
   const letters = alignLetters(word, phonemes);
-  return phonemes
+  const notation = phonemes
     .map((phoneme, index) =>
       convertPhoneme(phoneme, letters[index], phonemes[index - 1]),
     )
     .join('');
+  // Indian English follows British English in "mobile", and "the" ends as "ago" begins.
+  return /[^aeiou]iles?$/.test(word)
+    ? notation.replace(/[i3e]l(z?)$/, 'ayl$1')
+    : notation.replace(/^De$/, 'D@');
 }

@@ -12,7 +12,11 @@ function readWordCounts(dataDirectory: string): Map<string, number> {
   const counts = new Map<string, number>();
   const filePath = path.join(dataDirectory, 'corpus/english/word_counts.tsv');
   for (const line of readFileSync(filePath, 'utf8').trim().split('\n')) {
-    const [word, count] = line.toLowerCase().split('\t');
+    const [word, count] = line
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .split('\t');
     counts.set(word, (counts.get(word) ?? 0) + Number(count));
   }
   return counts;

@@ -156,7 +156,7 @@ export function convertIndicToPhonemes(
   const checked = isSantali
     ? spoken
         .replace(CHECKED_CONSONANT_PATTERNS[script], '$1’')
-        .replace(/H/g, 'k’')
+        .replace(/([aạeo])H/g, '$1k’')
     : spoken;
   return checked
     .replace(new RegExp(`[${VIRAMA}${VISIBLE_VIRAMA}]`, 'g'), '')

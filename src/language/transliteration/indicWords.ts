@@ -1,35 +1,66 @@
 import type { Lexicon } from '../lexicon';
 import { convertIndicToPhonemes } from './indicPhonemes';
-import { findBestReading } from './readings';
+import { readSantaliWord, spellForeignWord, splitCompound } from './readings';
 import { segmentIndic, segmentSantaliIndic } from './rules/indicRules';
 
-/** Spellings that Santali uses in these scripts, and Hindi, Bengali and Odia do not. */
+/** `unknown` lets the words decide. */
+export type IndicLanguage = 'santali' | 'other' | 'unknown';
+
+/** Spellings that Santali uses in these scripts, and Hindi, Bengali and Odia rarely do. */
 const SANTALI_SPELLINGS = [
-  // ᱟᱹ: a nukta or a period after ा, or the Bengali length mark alone.
-  '[\\u093e\\u0906]\\u093c|[\\u0b3e\\u0b06]\\.[\\u0b00-\\u0b7f]|\\u09d7',
-  // A checked ᱜ: ∞, or a visarga after ा.
-  '[\\u0b00-\\u0b7f]∞|\\u093e\\u0903|\\u09be\\u0983',
-  // A virama that ends a word. Hindi has it after an inherent vowel only.
-  '[\\u0905-\\u0914\\u093e-\\u094c][कचतप]\\u094d(?![\\u0915-\\u0939\\u200c\\u200d])',
+  // ᱟᱹ: a nukta or a period after the sign aa, or the Bengali length mark alone.
+  '[\\u093e\\u0906]\\u093c|[\\u0b3e\\u0b06]\\.(?!$)|\\u09d7',
+  // A checked ᱜ: ∞, or a visarga after the sign aa.
+  '∞|\\u093e\\u0903|\\u09be\\u0983',
+  // A virama that ends a word. In Hindi it follows an inherent vowel.
+  '[\\u0905-\\u0914\\u093e-\\u094c][कचतप]\\u094d$',
   '\\u0b4d(?![\\u0b15-\\u0b39\\u0b5f\\u0b71])',
-  // ञ, ঞ or ଞ at the start of a word.
-  '(?:^|\\s)[ञঞଞ]',
+  // The palatal or velar nasal outside a conjunct.
+  '(?:^|[^\\u094d\\u09cd\\u0b4d])[ञङঞଞ](?![\\u094d\\u09cd\\u0b4d].)',
 ];
 
-export function hasSantaliOrthography(text: string): boolean {
-  return new RegExp(SANTALI_SPELLINGS.join('|')).test(text);
-}
+/** A text is Santali if this share of its words has such a spelling. */
+const MIN_SANTALI_WORD_SHARE = 0.25;
+/** Fewer words cannot show their language, and this is a Santali keyboard. */
+const MIN_FOREIGN_WORD_COUNT = 3;
 
-export function transliterateIndicWord(
-  word: string,
-  isSantali: boolean,
-  lexicon: Lexicon,
-): string {
-  const segmentWord = isSantali ? segmentSantaliIndic : segmentIndic;
-  const { text } = findBestReading(
-    segmentWord(convertIndicToPhonemes(word, isSantali)),
-    lexicon,
-  );
+function transliterateSantaliWord(word: string, lexicon: Lexicon): string {
+  const segments = segmentSantaliIndic(convertIndicToPhonemes(word, true));
+  const reading = readSantaliWord(segments, lexicon);
+  const text = reading.isAttested
+    ? reading.text
+    : splitCompound(segments, lexicon) ?? reading.text;
   // A final period ends the sentence, unless it stood for ᱹ.
   return word.endsWith('.') && !/[ᱹᱺ]$/.test(text) ? `${text}.` : text;
+}
+
+function transliterateForeignWord(word: string, lexicon: Lexicon): string {
+  return word.replace(/[^.]+/g, letters =>
+    spellForeignWord(
+      segmentIndic(convertIndicToPhonemes(letters, false)),
+      lexicon,
+    ),
+  );
+}
+
+/** Writes each of a text's Devanagari, Bengali and Odia words in Ol Chiki. */
+export function transliterateIndicWords(
+  words: string[],
+  language: IndicLanguage,
+  lexicon: Lexicon,
+): string[] {
+  const pattern = new RegExp(SANTALI_SPELLINGS.join('|'));
+  const looksSantali = words.map(
+    word => language === 'unknown' && pattern.test(word),
+  );
+  const isSantaliText =
+    language === 'santali' ||
+    (language === 'unknown' && words.length < MIN_FOREIGN_WORD_COUNT) ||
+    looksSantali.filter(Boolean).length >=
+      words.length * MIN_SANTALI_WORD_SHARE;
+  return words.map((word, index) =>
+    isSantaliText || looksSantali[index]
+      ? transliterateSantaliWord(word, lexicon)
+      : transliterateForeignWord(word, lexicon),
+  );
 }

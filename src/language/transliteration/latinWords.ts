@@ -7,7 +7,11 @@ import {
   segmentScholarlyLatin,
 } from './latinSegments';
 import type { PronunciationTable } from './pronunciationTable';
-import { findBestReading, UNKNOWN_WORD_SCORE } from './readings';
+import {
+  readSantaliWord,
+  spellForeignWord,
+  UNKNOWN_WORD_SCORE,
+} from './readings';
 import { segmentEnglish } from './rules/englishRules';
 
 /** `unknown` lets the words decide. */
@@ -24,12 +28,11 @@ interface LatinWord {
 /** This is a Santali keyboard: "are" and "gate" alone are ᱟᱨᱮ and ᱜᱟᱛᱮ. */
 const ENGLISH_LOG_PRIORS: Record<LatinLanguage, number> = {
   santali: -7,
-  unknown: -4,
+  unknown: -4.5,
   english: 7,
 };
-/** The log odds for a word that neither the table nor the lexicon has. */
-const ENGLISH_SPELLING_LOG_ODDS = 8;
-const UNLISTED_WORD_LOG_ODDS = -3;
+/** Added for a word that is in the English table and has no Santali reading. */
+const UNATTESTED_WORD_LOG_ODDS = 4;
 /** Neighbouring words tend to share a language, but one loan proves little. */
 const MAX_NEIGHBOUR_LOG_ODDS = 4;
 const MAX_CONTEXT_LOG_ODDS = 7;
@@ -37,6 +40,16 @@ const CONTEXT_WORD_COUNT = 3;
 
 function clamp(value: number, limit: number): number {
   return Math.max(-limit, Math.min(limit, value));
+}
+
+/** Returns the log odds of English for a word that the table lacks, from its letters. */
+function getSpellingLogOdds(phonemes: string): number {
+  if (
+    /[bdgjk]h[aeiour]|aa|[kctph]’(?!s$)|(?:esh|pur|[^aeiou]i)$/.test(phonemes)
+  ) {
+    return -10;
+  }
+  return hasEnglishSpelling(phonemes) ? 8 : -3;
 }
 
 function analyzeWord(
@@ -47,35 +60,24 @@ function analyzeWord(
   const phonemes = convertLatinToPhonemes(word);
   if (hasSantaliDiacritics(word)) {
     return {
-      santaliText: findBestReading(segmentScholarlyLatin(phonemes), lexicon)
+      santaliText: readSantaliWord(segmentScholarlyLatin(phonemes), lexicon)
         .text,
       englishPhonemes: null,
       englishLogOdds: -Infinity,
     };
   }
-  const santali = findBestReading(segmentEverydayLatin(phonemes), lexicon);
+  const santali = readSantaliWord(segmentEverydayLatin(phonemes), lexicon);
+  const letters = phonemes.replace(/[^a-z]/g, '');
   const pronunciation = pronunciations.find(
     phonemes.replace(/’$/, '').replace(/’/g, "'"),
   );
-  if (pronunciation) {
-    return {
-      santaliText: santali.text,
-      englishPhonemes: pronunciation.phonemes,
-      englishLogOdds: pronunciation.logProbability - santali.score,
-    };
-  }
-  const letters = phonemes.replace(/[^a-z]/g, '');
-  const unlistedLogOdds = hasEnglishSpelling(letters)
-    ? ENGLISH_SPELLING_LOG_ODDS
-    : UNLISTED_WORD_LOG_ODDS;
-  const isChecked = /[kctph]’(?!s$)/.test(phonemes);
+  const listedLogOdds = santali.isAttested ? 0 : UNATTESTED_WORD_LOG_ODDS;
   return {
     santaliText: santali.text,
-    englishPhonemes: guessEnglishPhonemes(letters),
-    englishLogOdds:
-      (isChecked ? UNLISTED_WORD_LOG_ODDS : unlistedLogOdds) +
-      UNKNOWN_WORD_SCORE -
-      santali.score,
+    englishPhonemes: pronunciation?.phonemes ?? guessEnglishPhonemes(letters),
+    englishLogOdds: pronunciation
+      ? pronunciation.logProbability - santali.score + listedLogOdds
+      : getSpellingLogOdds(phonemes) + UNKNOWN_WORD_SCORE - santali.score,
   };
 }
 
@@ -114,7 +116,7 @@ export function transliterateLatinWords(
       (language === 'unknown' ? getContextLogOdds(analyses, index) : 0);
     const text =
       word.englishPhonemes !== null && logOdds > 0
-        ? findBestReading(segmentEnglish(word.englishPhonemes), lexicon).text
+        ? spellForeignWord(segmentEnglish(word.englishPhonemes), lexicon)
         : word.santaliText;
     return text + getClosingQuote(words[index], text);
   });

@@ -1,4 +1,4 @@
-import type { Lexicon } from '../lexicon';
+import { BASE_FREQUENCY_TOTAL, type Lexicon } from '../lexicon';
 import type { Segment } from './segments';
 import { searchBeams, spellByRule, type Beam } from './spellingSearch';
 
@@ -10,22 +10,32 @@ export interface Reading {
   isAttested: boolean;
 }
 
-const TOTAL_FREQUENCY = 1500;
-/** A transcript or a headword is spelled more carefully than chat, which the costs describe. */
+/** A transcript or a headword is spelled with more care than chat, which the costs describe. */
 const COST_WEIGHT = 2;
 /** A known word that scores less loses to the spelling by rule. */
-export const UNKNOWN_WORD_SCORE = -17;
+export const UNKNOWN_WORD_SCORE = -19;
+/** A higher frequency is no evidence for a foreign word: "said" is not ᱥᱮᱫ. */
+const MAX_LOAN_LOG_PROBABILITY = -11;
 const MIN_STEM_SEGMENT_COUNT = 3;
-const MAX_STEM_COST = 2.5;
+const MAX_STEM_COST = 1.5;
 /** A stem may be this much less likely for each further segment that it covers. */
 const STEM_SCORE_PER_SEGMENT = 2;
+const MIN_COMPOUND_SCORE = -23;
+/** A second word this frequent is a suffix, which stays attached. */
+const MIN_SUFFIX_SCORE = -6.5;
 
-function findKnownWord(beam: Beam, lexicon: Lexicon): Reading | null {
+function findKnownWord(
+  beam: Beam,
+  lexicon: Lexicon,
+  maxLogProbability = 0,
+): Reading | null {
   let best: Reading | null = null;
   for (const { text, cost } of beam) {
+    const logProbability = Math.log(
+      lexicon.getFrequency(text) / BASE_FREQUENCY_TOTAL,
+    );
     const score =
-      Math.log(lexicon.getFrequency(text) / TOTAL_FREQUENCY) -
-      COST_WEIGHT * cost;
+      Math.min(logProbability, maxLogProbability) - COST_WEIGHT * cost;
     if (score > (best?.score ?? UNKNOWN_WORD_SCORE)) {
       best = { text, score, isAttested: true };
     }
@@ -60,7 +70,7 @@ export function spellUnknownWord(
 }
 
 /** Returns the likeliest known word that `segments` can spell, or else a spelling by rule. */
-export function findBestReading(
+export function readSantaliWord(
   segments: Segment[],
   lexicon: Lexicon,
 ): Reading {
@@ -71,5 +81,42 @@ export function findBestReading(
       score: UNKNOWN_WORD_SCORE,
       isAttested: false,
     }
+  );
+}
+
+/** Returns the two known words that `segments` spell, with a space between them, or null. */
+export function splitCompound(
+  segments: Segment[],
+  lexicon: Lexicon,
+): string | null {
+  const beams = searchBeams(segments, lexicon);
+  const lastCount = segments.length - MIN_STEM_SEGMENT_COUNT;
+  let bestScore = MIN_COMPOUND_SCORE;
+  let compound: string | null = null;
+  for (let count = MIN_STEM_SEGMENT_COUNT; count <= lastCount; count++) {
+    const first = findKnownWord(beams[count], lexicon);
+    if (first) {
+      const second = readSantaliWord(segments.slice(count), lexicon);
+      if (first.score + second.score > bestScore) {
+        bestScore = first.score + second.score;
+        compound =
+          second.score < MIN_SUFFIX_SCORE
+            ? `${first.text} ${second.text}`
+            : null;
+      }
+    }
+  }
+  return compound;
+}
+
+/** Returns the spelling that Santali writers use for a loan, or else one by rule. */
+export function spellForeignWord(
+  segments: Segment[],
+  lexicon: Lexicon,
+): string {
+  const beam = searchBeams(segments, lexicon)[segments.length];
+  return (
+    findKnownWord(beam, lexicon, MAX_LOAN_LOG_PROBABILITY)?.text ??
+    spellByRule(segments)
   );
 }

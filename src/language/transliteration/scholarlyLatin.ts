@@ -1,6 +1,6 @@
 import type { Lexicon } from '../lexicon';
 import { convertLatinToPhonemes, segmentScholarlyLatin } from './latinSegments';
-import { findBestReading } from './readings';
+import { readSantaliWord } from './readings';
 
 export interface ScholarlyTransliteration {
   text: string;
@@ -15,7 +15,7 @@ export function transliterateScholarlyLatin(
 ): ScholarlyTransliteration {
   const readings = convertLatinToPhonemes(headword)
     .split(/\s+|-(?![ae])/)
-    .map(phonemes => findBestReading(segmentScholarlyLatin(phonemes), lexicon))
+    .map(phonemes => readSantaliWord(segmentScholarlyLatin(phonemes), lexicon))
     .filter(reading => reading.text !== '');
   return {
     text: readings.map(reading => reading.text).join(' '),

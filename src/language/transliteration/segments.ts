@@ -1,6 +1,7 @@
 /**
  * The Ol Chiki spellings of one sound, the usual one first, each with its cost:
- * the natural logarithm of how much less likely it is than the usual one.
+ * roughly the negative log of the chance that a writer of that spelling
+ * produces the source. The lexicon supplies how common each spelling is.
  */
 export type Segment = Readonly<Record<string, number>>;
 

@@ -1,6 +1,6 @@
 import type { Lexicon } from '../lexicon';
 import { DIGITS, DOUBLE_MUCAAD, MUCAAD } from '../olChiki';
-import { hasSantaliOrthography, transliterateIndicWord } from './indicWords';
+import { transliterateIndicWords, type IndicLanguage } from './indicWords';
 import { transliterateLatinWords, type LatinLanguage } from './latinWords';
 import { createPronunciationTable } from './pronunciationTable';
 
@@ -25,12 +25,13 @@ const LATIN_LETTER = '[\\p{Script=Latin}\\u{1d400}-\\u{1d6a3}]';
 const LATIN_RUN = `${LATIN_LETTER}(?:${LATIN_LETTER}|[\\u0300-\\u036fʼ˺])*`;
 /** An apostrophe can mark a checked consonant, and -a is the suffix of menak’-a. */
 const LATIN_WORD = `(?:${LATIN_RUN})(?:['’]${LATIN_RUN})*['’]?(?:-[aA][eEyY]?(?!-|${LATIN_LETTER}))?`;
-const INDIC_BLOCKS = ['\\u0900-\\u097f', '\\u0980-\\u09ff', '\\u0b00-\\u0b7f'];
-const INDIC_WORD = INDIC_BLOCKS.map(
-  block => `(?:(?=[\\p{L}\\p{M}])[${block}][\\u200c\\u200d]*)+`,
-);
+const [DEVANAGARI_RUN, BENGALI_RUN, ODIA_RUN] = [
+  '\\u0900-\\u097f',
+  '\\u0980-\\u09ff',
+  '\\u0b00-\\u0b7f',
+].map(block => `(?:(?=[\\p{L}\\p{M}])[${block}][\\u200c\\u200d]*)+`);
 /** Santali in Odia script adds ∞ for a checked ᱜ, and a period for ᱹ. */
-const ODIA_WORD = `(?:${INDIC_WORD[2]}∞?(?:\\.(?=[${INDIC_BLOCKS[2]}]))?)+\\.?`;
+const INDIC_WORD = `${DEVANAGARI_RUN}|${BENGALI_RUN}|(?:${ODIA_RUN}[∞.]?)+`;
 /** The digit of a keycap emoji stays. */
 const DIGIT = '[0-9०-९০-৯୦-୯０-９](?![\\ufe0f\\u20e3])';
 
@@ -41,12 +42,28 @@ function convertDigit(digit: string): string {
   return DIGITS[(codePoint % 16) - (isIndic ? 6 : 0)];
 }
 
-function getLatinLanguage(spokenLanguage?: SpokenLanguage): LatinLanguage {
+/** Hindi, Bengali and Odia recognizers use Latin letters for English words. */
+function getLanguages(
+  spokenLanguage?: SpokenLanguage,
+): [LatinLanguage, IndicLanguage] {
   if (spokenLanguage === undefined) {
-    return 'unknown';
+    return ['unknown', 'unknown'];
   }
-  // Hindi, Bengali and Odia recognizers use Latin letters for English words.
-  return spokenLanguage === 'sat' ? 'santali' : 'english';
+  return spokenLanguage === 'sat'
+    ? ['santali', 'santali']
+    : ['english', 'other'];
+}
+
+/** Converts all matches together, since a word's neighbours show its language. */
+function replaceWords(
+  text: string,
+  wordPattern: string,
+  convertWords: (words: string[]) => string[],
+): string {
+  const pattern = new RegExp(wordPattern, 'gu');
+  const words = convertWords(text.match(pattern) ?? []);
+  let wordIndex = 0;
+  return text.replace(pattern, () => words[wordIndex++]);
 }
 
 export function createTransliterator({
@@ -54,35 +71,22 @@ export function createTransliterator({
   loadPronunciationModel,
 }: TransliteratorOptions): Transliterator {
   const pronunciations = createPronunciationTable(loadPronunciationModel);
-
-  function replaceLatinWords(text: string, language: LatinLanguage): string {
-    const pattern = new RegExp(LATIN_WORD, 'gu');
-    const words = transliterateLatinWords(
-      text.match(pattern) ?? [],
-      language,
-      lexicon,
-      pronunciations,
-    );
-    let wordIndex = 0;
-    return text.replace(pattern, () => words[wordIndex++]);
-  }
-
-  function replaceIndicWords(text: string, isSantali: boolean): string {
-    return text.replace(
-      new RegExp([INDIC_WORD[0], INDIC_WORD[1], ODIA_WORD].join('|'), 'gu'),
-      word => transliterateIndicWord(word, isSantali, lexicon),
-    );
-  }
-
   return {
     transliterate(text, spokenLanguage) {
-      const source = text.normalize('NFC');
-      const isSantali = spokenLanguage
-        ? spokenLanguage === 'sat'
-        : hasSantaliOrthography(source);
-      return replaceIndicWords(
-        replaceLatinWords(source, getLatinLanguage(spokenLanguage)),
-        isSantali,
+      const [latinLanguage, indicLanguage] = getLanguages(spokenLanguage);
+      const withoutLatin = replaceWords(
+        text.normalize('NFC'),
+        LATIN_WORD,
+        words =>
+          transliterateLatinWords(
+            words,
+            latinLanguage,
+            lexicon,
+            pronunciations,
+          ),
+      );
+      return replaceWords(withoutLatin, INDIC_WORD, words =>
+        transliterateIndicWords(words, indicLanguage, lexicon),
       )
         .replace(new RegExp(DIGIT, 'g'), convertDigit)
         .replace(/॥|।।/g, DOUBLE_MUCAAD)

@@ -4,6 +4,7 @@ import {
   createConsonantRules,
   createVowelRules,
   NOT_VOWEL,
+  SCHOLARLY_VOWELS,
   VOWEL,
   W_GLIDE,
   Y_GLIDE,
@@ -11,17 +12,16 @@ import {
 } from './scholarlyRules';
 
 const EVERYDAY_VOWELS: VowelSegments = {
-  a: { ᱟ: 0, ᱟᱹ: 1, ᱟᱸ: 2, ᱟᱺ: 3, ᱚ: 5 },
-  ạ: { ᱟᱹ: 0, ᱟ: 4 },
-  o: { ᱚ: 0, ᱳ: 0.5, ᱚᱸ: 2, ᱳᱸ: 3, ᱚᱹ: 4 },
-  ɔ: { ᱚ: 0, ᱳ: 2 },
-  e: { ᱮ: 0, ᱮᱸ: 2, ᱮᱹ: 3, ᱮᱺ: 4 },
-  i: { ᱤ: 0, ᱤᱸ: 2.5 },
-  u: { ᱩ: 0, ᱩᱸ: 2 },
+  ...SCHOLARLY_VOWELS,
+  a: { ᱟ: 0, ᱟᱹ: 0.3, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: 2.5 },
+  o: { ᱚ: 0, ᱳ: 0, ᱚᱸ: 0.7, ᱳᱸ: 0.7, ᱟ: 3.5 },
+  e: { ᱮ: 0, ᱮᱸ: 0.7, ᱮᱹ: 0.7, ᱮᱺ: 0.7, ᱤ: 2.5 },
+  i: { ᱤ: 0, ᱤᱸ: 0.7, ᱮ: 2.5 },
+  u: { ᱩ: 0, ᱩᱸ: 0.7 },
 };
 
 /** ä is an a beside a syllable with i or u, where vowel harmony favours ᱟᱹ. */
-const HARMONIC_A = { ᱟᱹ: 0, ᱟ: 0.3, ᱟᱸ: 2, ᱟᱺ: 2, ᱚ: 5 };
+const HARMONIC_A = { ᱟᱹ: 0, ᱟ: 0, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: 2.5 };
 
 function createDigraphRules(): SpellingRule[] {
   return [
@@ -54,10 +54,10 @@ function createDigraphRules(): SpellingRule[] {
 function createUnmarkedStopRules(): SpellingRule[] {
   const consonant = CONSONANT.replace('h', '');
   return [
-    [VOWEL, 'k', EDGE, { ᱜ: 0, ᱠ: 0.5, ᱜᱽ: 3 }],
-    [VOWEL, 'c', EDGE, { ᱡ: 0, ᱪ: 1, ᱡᱽ: 2 }],
-    [VOWEL, 't', EDGE, { ᱛ: 0, ᱫ: 0.2, ᱴ: 0.5, ᱫᱽ: 3 }],
-    [VOWEL, 'p', EDGE, { ᱯ: 0, ᱵ: 0.2, ᱵᱽ: 2 }],
+    [VOWEL, 'k', EDGE, { ᱜ: 0, ᱠ: 0, ᱜᱽ: 1 }],
+    [VOWEL, 'c', EDGE, { ᱡ: 0, ᱪ: 0, ᱡᱽ: 1 }],
+    [VOWEL, 't', EDGE, { ᱛ: 0, ᱫ: 0.5, ᱴ: 0.5, ᱫᱽ: 1.5 }],
+    [VOWEL, 'p', EDGE, { ᱯ: 0, ᱵ: 0.5, ᱵᱽ: 1.5 }],
     [ANY, 'k', '-', { ᱜ: 0 }],
     [ANY, 'c', '-', { ᱡ: 0 }],
     [ANY, 't', '-', { ᱫ: 0 }],
@@ -95,11 +95,11 @@ export function createEverydayRules(): SpellingRule[] {
     ...createUnmarkedStopRules(),
     [EDGE, 'n', ANY, { ᱱ: 0, ᱧ: 1 }],
     [ANY, 'n', 'k', { ᱝ: 0, ᱱ: 0.2, ᱸ: 1, ᱧ: 1.5 }],
-    [ANY, 'n', 'td', { ᱱ: 0, ᱸ: 1, ᱬ: 1, ᱸᱬ: 2, ᱝ: 2, ᱧ: 2 }],
+    [ANY, 'n', 'td', { ᱱ: 0, ᱬ: 0.5, ᱸ: 1, ᱸᱬ: 1, ᱝ: 1.5, ᱧ: 1.5 }],
     [ANY, 'n', 'c', { ᱧ: 0, ᱱ: 0.5, ᱸ: 1 }],
     [ANY, 'n', 'r', { ᱱ: 0, ᱸ: 0.5, ᱝ: 1.5, ᱧ: 1.5, '': 2 }],
     [ANY, 'n', VOWEL, { ᱱ: 0, ᱧ: 1, ᱬ: 1, ᱝ: 2 }],
-    [ANY, 'n', ANY, { ᱱ: 0, ᱧ: 1, ᱝ: 1, ᱸ: 2, ᱬ: 2 }],
+    [ANY, 'n', ANY, { ᱱ: 0, ᱧ: 1, ᱝ: 1, ᱬ: 1, ᱸ: 3 }],
     [EDGE, 'r', ANY, { ᱨ: 0 }],
     [ANY, 'r', ANY, { ᱨ: 0, ᱲ: 0.5, ᱬ: 2 }],
     [CONSONANT, 'y', NOT_VOWEL, { ᱤ: 0, ᱭ: 1 }],

@@ -17,8 +17,8 @@ import {
 /** These scripts have no letter for ᱟᱹ, and writers often leave it unmarked. */
 const INDIC_VOWELS: VowelSegments = {
   ...SCHOLARLY_VOWELS,
-  a: { ᱟ: 0, ᱟᱹ: 1.5, ᱟᱸ: 3, ᱟᱺ: 4 },
-  o: { ᱳ: 0, ᱚ: 0.5, ᱚᱸ: 4, ᱳᱸ: 4 },
+  a: { ᱟ: 0, ᱟᱹ: 0.5, ᱟᱸ: 1.5, ᱟᱺ: 2 },
+  o: { ᱳ: 0, ᱚ: 0.2, ᱚᱸ: 3, ᱳᱸ: 3 },
 };
 
 /** Hindi, Bengali and Odia, and Santali that shows no sign of being Santali. */
@@ -26,9 +26,10 @@ function createIndicRules(): SpellingRule[] {
   return [
     ['i', 'ə', ANY, { ᱭᱚ: 0, ᱚ: 0.5 }],
     ['ə', 'ə', ANY, { '': 0, ᱚ: 1 }],
-    ['yw', 'ə', EDGE, { ᱚ: 0, '': 0.5 }],
-    [ANY, 'ə', EDGE, { ᱚ: 0, ᱳ: 1, '': 2 }],
-    [ANY, 'ə', ANY, { ᱚ: 0, ᱳ: 1, ᱟ: 2.5, ᱟᱹ: 3, ᱚᱸ: 4 }],
+    ['yw', 'ə', EDGE, { ᱚ: 0, ᱳ: 0.2, '': 1 }],
+    [ANY, 'ə', EDGE, { ᱚ: 0, ᱳ: 0.2, '': 2 }],
+    [ANY, 'ə', ANY, { ᱚ: 0, ᱳ: 0.5, ᱟ: 2.5, ᱟᱹ: 3, ᱚᱸ: 4 }],
+    ['ṛ', '·h', ANY, { ᱦ: 0, ᱷ: 0, ᱚᱦ: 2 }],
     [ANY, '·', EDGE, { '': 0, ᱚ: 4 }],
     [ANY, '·', ANY, { '': 0, ᱚ: 2.5, ᱟ: 4 }],
     [ANY, 'E', ANY, { ᱮ: 0, ᱚᱭ: 1, ᱟᱭ: 1, ᱟᱹᱭ: 1, ᱮᱭ: 1 }],
@@ -44,7 +45,9 @@ function createIndicRules(): SpellingRule[] {
     [ANY, 'V', ANY, { '': 0, ᱣ: 0.5, ᱵ: 1 }],
     [CONSONANT, 'y', ANY, { ᱭ: 0, ᱤᱭ: 2, '': 2.5 }],
     [ANY, 'y', ANY, { ᱭ: 0, ᱤ: 3, ᱡ: 4 }],
-    [ANY, 'w', VOWEL, { ᱣ: 0, ᱶ: 1, ᱵ: 2.5, ᱵᱷ: 3 }],
+    [ANY, 'waṃ', ANY, { ᱣᱟᱸ: 0, ᱶᱟ: 0, ᱣᱟᱱ: 0.5, ᱣᱟᱝ: 0.5 }],
+    [ANY, 'wa~', ANY, { ᱣᱟᱸ: 0, ᱶᱟ: 0 }],
+    [ANY, 'w', VOWEL, { ᱣ: 0, ᱶ: 0.2, ᱵ: 2.5, ᱵᱷ: 3 }],
     [ANY, 'ṇ', NOT_VOWEL.replace(/[ṭḍ]/g, ''), { ᱬ: 0, ᱱ: 1 }],
     ...createVowelRules(INDIC_VOWELS),
     ...createConsonantRules(),
@@ -62,11 +65,18 @@ function createSantaliIndicRules(): SpellingRule[] {
     [VOWEL, 'k', 'a', { ᱠ: 0, ᱜᱼ: 3 }],
     [VOWEL, 'g', 'a', { ᱜ: 0, ᱜᱼ: 1 }],
     [VOWEL, 'd', 'a', { ᱫ: 0, ᱫᱼ: 2 }],
+    [ANY, 'ṃj', '·', { ᱧ: 0, ᱧᱡ: 2, ᱸᱡ: 2 }],
     ['aạ', 'a', ANY, { '': 0, ᱣᱟ: 1, ᱭᱟ: 1, ᱟ: 1 }],
     ['ạ', 'ạ', ANY, { '': 0 }],
     ['aạäe~', 'o', ANY, { ᱣ: 0, ᱶ: 1, ᱚ: 2, ᱳ: 2 }],
     [ANY, 'o', ANY, SCHOLARLY_VOWELS.o],
-    [ANY, 'L', ANY, { ᱲ: 0, ᱞ: 2 }],
+    [ANY, 'L', ANY, { ᱲ: 0, ᱞ: 1 }],
+    [
+      `${CONSONANT}${EDGE}L`,
+      'ə',
+      `${VOWEL}${CONSONANT}L~`,
+      { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 3 },
+    ],
     ...createIndicRules(),
   ];
 }
