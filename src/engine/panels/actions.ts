@@ -1,10 +1,11 @@
 import type { InputLanguage, PageName } from '../layout/layouts';
 import type { Settings } from '../settings';
+import type { VoiceAction } from '../voice/voiceInput';
 
 /** What a button does, as data. `performAction` is the one handler. */
 export type Action =
   | { type: 'typeText'; text: string }
-  | { type: 'typeEmoji'; text: string }
+  | { type: 'typeEmoji'; text: string; skinTone?: number }
   | { type: 'space' }
   | { type: 'backspace' }
   | { type: 'enter' }
@@ -20,7 +21,10 @@ export type Action =
   | { type: 'selectLanguage'; language: InputLanguage }
   | { type: 'switchKeyboard' }
   | { type: 'setOneHandedMode'; mode: Settings['oneHandedMode'] }
+  | { type: 'openVoice' }
+  | { type: 'voice'; action: VoiceAction }
   | { type: 'openVariants'; variants: string[] }
+  | { type: 'openSkinTones'; variants: string[] }
   | { type: 'openLayoutMenu' }
   | { type: 'openRemovalDialog'; word: string }
   | { type: 'closePopup' };

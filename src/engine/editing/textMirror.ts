@@ -1,0 +1,151 @@
+/**
+ * Tracks the field's text without waiting for the host. Each edit is applied
+ * here at once. The host's reports then either confirm it, echo an earlier
+ * state late, or reveal a change that the engine did not make.
+ */
+import type { TextContext } from '../protocol';
+import type { CommandOutput } from '../state/commandOutput';
+import {
+  createSnapshot,
+  getPosition,
+  isSameText,
+  UNKNOWN_TEXT,
+  type TextSnapshot,
+} from './textSnapshot';
+
+export const VERIFY_TEXT_TIMER = 'verifyText';
+
+/** A host may reject or rewrite an edit silently, so a pause in typing rereads the text. */
+const VERIFY_DELAY_MS = 400;
+/** An older state that the host reports is a real change, not a late echo. */
+const MAX_ECHO_DELAY_MS = 1000;
+const MAX_UNCONFIRMED_COUNT = 64;
+
+export interface TextMirror {
+  readonly snapshot: TextSnapshot;
+  startField(context: TextContext): void;
+  forgetText(): void;
+  /** Records the expected result of an edit command. */
+  applyEdit(changes: Partial<TextSnapshot>, timeMs: number): void;
+  /** Call after a command whose effect on the text is unknown. */
+  expectUnknownEdit(): void;
+  /** Rereads the text. An unreadable answer keeps what the engine knows. */
+  verifyText(): void;
+  /** The next two return whether the host changed the text or the selection. */
+  handleSelectionChange(start: number, end: number, timeMs: number): boolean;
+  handleTextContext(context: TextContext, timeMs: number): boolean;
+}
+
+interface ReplacedSnapshot {
+  snapshot: TextSnapshot;
+  replacedAtMs: number;
+}
+
+export function createTextMirror(output: CommandOutput): TextMirror {
+  /** Earlier states that the host may still report, oldest first. */
+  let unconfirmed: ReplacedSnapshot[] = [];
+  let isVerifying = false;
+
+  function dropExpiredSnapshots(timeMs: number): void {
+    while (
+      unconfirmed.length > MAX_UNCONFIRMED_COUNT ||
+      (unconfirmed.length > 0 &&
+        Math.abs(timeMs - unconfirmed[0].replacedAtMs) > MAX_ECHO_DELAY_MS)
+    ) {
+      unconfirmed.shift();
+    }
+  }
+
+  function scheduleVerification(): void {
+    output.startTimer(VERIFY_TEXT_TIMER, VERIFY_DELAY_MS);
+  }
+
+  function verifyText(): void {
+    isVerifying = true;
+    output.emit({ type: 'readTextContext' });
+  }
+
+  function handleSelectionChange(
+    start: number,
+    end: number,
+    timeMs: number,
+  ): boolean {
+    dropExpiredSnapshots(timeMs);
+    const position = getPosition(start, end);
+    const hasSelection = start !== end;
+    const isReported = (snapshot: TextSnapshot): boolean =>
+      snapshot.position === position && snapshot.hasSelection === hasSelection;
+
+    if (unconfirmed.some(({ snapshot }) => isReported(snapshot))) {
+      // Offsets cannot tell a late echo from a move back; the text can.
+      verifyText();
+      return false;
+    }
+    if (isReported(mirror.snapshot)) {
+      if (unconfirmed.length === 0) {
+        verifyText();
+      }
+      unconfirmed = [];
+      return false;
+    }
+    unconfirmed = [];
+    mirror.snapshot = { ...UNKNOWN_TEXT, position, hasSelection };
+    verifyText();
+    return true;
+  }
+
+  function handleTextContext(context: TextContext, timeMs: number): boolean {
+    dropExpiredSnapshots(timeMs);
+    const isAnswer = isVerifying;
+    isVerifying = false;
+    if (context.textBefore === null && context.textAfter === null && isAnswer) {
+      return false;
+    }
+    const expected = mirror.snapshot;
+    const reported = createSnapshot(context);
+    const isExpected = isSameText(reported, expected);
+    const isEcho =
+      !(isExpected && reported.textBefore === expected.textBefore) &&
+      unconfirmed.some(({ snapshot }) => isSameText(reported, snapshot));
+    if (isEcho) {
+      scheduleVerification();
+      return false;
+    }
+    if (!isExpected) {
+      unconfirmed = [];
+    } else if (unconfirmed.length > 0) {
+      // A host's offsets can lag behind its text.
+      reported.position = expected.position;
+    }
+    mirror.snapshot = reported;
+    return !isExpected;
+  }
+
+  const mirror = {
+    snapshot: UNKNOWN_TEXT,
+    startField(context: TextContext): void {
+      isVerifying = false;
+      unconfirmed = [];
+      mirror.snapshot = createSnapshot(context);
+      output.cancelTimer(VERIFY_TEXT_TIMER);
+    },
+    forgetText(): void {
+      unconfirmed = [];
+      mirror.snapshot = UNKNOWN_TEXT;
+    },
+    applyEdit(changes: Partial<TextSnapshot>, timeMs: number): void {
+      unconfirmed.push({ snapshot: mirror.snapshot, replacedAtMs: timeMs });
+      dropExpiredSnapshots(timeMs);
+      mirror.snapshot = { ...mirror.snapshot, ...changes };
+      scheduleVerification();
+    },
+    expectUnknownEdit(): void {
+      unconfirmed = [];
+      scheduleVerification();
+    },
+    verifyText,
+    handleSelectionChange,
+    handleTextContext,
+  };
+  return mirror;
+}

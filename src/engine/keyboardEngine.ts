@@ -1,0 +1,165 @@
+import { VERIFY_TEXT_TIMER } from './editing/textMirror';
+import { createFieldClassifier } from './fields/fieldClassifier';
+import { createRenderer } from './panels/renderer';
+import type {
+  EngineEvent,
+  EngineHost,
+  Environment,
+  KeyboardEngine,
+} from './protocol';
+import { DEFAULT_SETTINGS, readSettings } from './settings';
+import { createCommandOutput, type CommandOutput } from './state/commandOutput';
+import { createKeyboardState, type KeyboardState } from './state/keyboardState';
+import {
+  applyEnvironment,
+  applyKeyGuide,
+  applySettings,
+  handleExternalEdit,
+  hideKeyboard,
+  showKeyboard,
+} from './state/lifecycle';
+import {
+  handleActivation,
+  handleHoldTimer,
+  handleTouch,
+  HOLD_TIMER,
+} from './touch/touchHandler';
+import {
+  connectVoiceInput,
+  isVoiceAvailable,
+  updateVoice,
+} from './typing/dictation';
+import { handleSaveTimer, SAVE_TIMER } from './typing/learning';
+
+type EventHandler = (event: EngineEvent, timeMs: number) => void;
+
+/** The events that mean nothing while the keyboard is hidden. */
+type InputEvent = Exclude<
+  EngineEvent,
+  { type: 'environment' | 'show' | 'hide' | 'settingsChange' | 'keyGuide' }
+>;
+
+export function createKeyboardEngine(host: EngineHost): KeyboardEngine {
+  const output = createCommandOutput();
+  /** Null until the first event, the environment, says whether storage may be opened. */
+  let dispatchEvent: EventHandler | null = null;
+
+  return {
+    handleEvent(event, timeMs) {
+      if (dispatchEvent) {
+        dispatchEvent(event, timeMs);
+      } else if (event.type === 'environment') {
+        dispatchEvent = createEventHandler(host, event.environment, output);
+      }
+      return output.takeCommands();
+    },
+  };
+}
+
+function createEventHandler(
+  host: EngineHost,
+  environment: Environment,
+  output: CommandOutput,
+): EventHandler {
+  const state = createKeyboardState(host, environment, output);
+  state.voice = connectVoiceInput(state, host);
+  const renderer = createRenderer(state);
+  const classifyField = createFieldClassifier();
+  const settingsStore = environment.isStorageAvailable
+    ? host.openStore('settings')
+    : null;
+
+  function reloadSettings(): void {
+    applySettings(
+      state,
+      settingsStore ? readSettings(settingsStore) : DEFAULT_SETTINGS,
+    );
+  }
+
+  function handleEvent(event: EngineEvent): void {
+    switch (event.type) {
+      case 'environment':
+        return applyEnvironment(state, event.environment);
+      case 'show':
+        showKeyboard(state, classifyField(event), event);
+        reloadSettings();
+        return renderer.invalidateLayers();
+      case 'hide':
+        return hideKeyboard(state);
+      case 'settingsChange':
+        reloadSettings();
+        // The change may be "Clear learned words".
+        return state.suggestions?.predictor.startField();
+      case 'keyGuide':
+        return applyKeyGuide(state, event);
+      default:
+        if (state.isVisible) {
+          handleInputEvent(event);
+        }
+    }
+  }
+
+  function handleInputEvent(event: InputEvent): void {
+    switch (event.type) {
+      case 'touch':
+        return handleTouch(state, renderer, event);
+      case 'activate':
+        return handleActivation(state, renderer, event);
+      case 'timer':
+        return handleTimer(state, event.timerId);
+      case 'selectionChange':
+      case 'textContext':
+        return handleTextReport(state, event);
+      default:
+        if (isVoiceAvailable(state)) {
+          updateVoice(state, voice => voice.handleEvent(event, state.timeMs));
+        }
+    }
+  }
+
+  return (event, timeMs) => {
+    state.timeMs = timeMs;
+    handleEvent(event);
+    if (state.isVisible) {
+      renderer.drawChangedLayers();
+    }
+  };
+}
+
+function handleTimer(state: KeyboardState, timerId: string): void {
+  if (!state.output.completeTimer(timerId)) {
+    return;
+  }
+  switch (timerId) {
+    case HOLD_TIMER:
+      return handleHoldTimer(state);
+    case SAVE_TIMER:
+      return handleSaveTimer(state);
+    case VERIFY_TEXT_TIMER:
+      return state.mirror.verifyText();
+    default:
+      return updateVoice(state, voice => voice.handleTimer(timerId));
+  }
+}
+
+function handleTextReport(
+  state: KeyboardState,
+  event: Extract<EngineEvent, { type: 'selectionChange' | 'textContext' }>,
+): void {
+  const { mirror, timeMs } = state;
+  // What a terminal reports is its screen, not an editable text.
+  if (state.field.kind === 'terminal') {
+    return;
+  }
+  const isExternalEdit =
+    event.type === 'textContext'
+      ? mirror.handleTextContext(event.context, timeMs)
+      : mirror.handleSelectionChange(
+          event.selectionStart,
+          event.selectionEnd,
+          timeMs,
+        );
+  if (isExternalEdit) {
+    handleExternalEdit(state);
+  }
+}

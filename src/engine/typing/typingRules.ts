@@ -1,0 +1,166 @@
+/** What the character, space, backspace and enter keys do to the text. */
+import {
+  GAAHLAA_TTUDDAAG,
+  MARKS,
+  MU_GAAHLAA_TTUDDAAG,
+  MU_TTUDDAG,
+  MUCAAD,
+} from '../../language/olChiki';
+import {
+  deleteBackward,
+  insertText,
+  replaceSuffix,
+  sendEnterKey,
+  stepCursor,
+} from '../editing/edits';
+import { startsWithLetter } from '../editing/textUnits';
+import type { Direction } from '../panels/actions';
+import type { KeyboardState } from '../state/keyboardState';
+import { learnFromText, leaveWord, settleLastEdit } from './learning';
+import { convertRomanWord, undoRomanConversion } from './romanConversion';
+import { updateShift } from './shift';
+
+const DOUBLE_SPACE_TIMEOUT_MS = 1000;
+
+/** These replace the space after a selected candidate. ᱾ is written after a space. */
+const JOINING_CHARACTERS = new Set([...MARKS, ...'.,?!:;)]}…”’']);
+const COMPLEMENTARY_MARKS: Record<string, string | undefined> = {
+  [MU_TTUDDAG]: GAAHLAA_TTUDDAAG,
+  [GAAHLAA_TTUDDAAG]: MU_TTUDDAG,
+};
+const ENDS_WITH_DIGIT = /[0-9᱐-᱙]$/;
+/** A digit, a closing sign, or the last code unit of an emoji. */
+const SENTENCE_FINAL_SYMBOL =
+  /[0-9᱐-᱙%)\]"'”’\udc00-\udfff\ufe0f\u2600-\u27bf]/;
+
+/** Types one character, one emoji, or a letter with its mark. */
+export function typeText(state: KeyboardState, text: string): void {
+  const followsCandidate = state.lastEdit?.type === 'candidate';
+  settleLastEdit(state);
+  const isLetter = startsWithLetter(text);
+  if (isLetter || !convertRomanWord(state, text)) {
+    if (followsCandidate && JOINING_CHARACTERS.has(text)) {
+      replaceSuffix(state, ' ', '');
+    }
+    insertComposedText(state, text);
+    recordTypedText(state, text, isLetter);
+  }
+  updateShift(state);
+}
+
+/** ᱸ and ᱹ, in either order, become ᱺ. A password keeps every key as typed. */
+function insertComposedText(state: KeyboardState, text: string): void {
+  const { textBefore, hasSelection } = state.mirror.snapshot;
+  const complement = COMPLEMENTARY_MARKS[text];
+  if (
+    complement &&
+    textBefore.endsWith(complement) &&
+    !hasSelection &&
+    !state.field.isSecret
+  ) {
+    replaceSuffix(state, complement, MU_GAAHLAA_TTUDDAAG);
+  } else {
+    insertText(state, text);
+  }
+}
+
+function recordTypedText(
+  state: KeyboardState,
+  text: string,
+  isLetter: boolean,
+): void {
+  if (isLetter) {
+    state.typedLetterCount += text.length;
+  }
+  // The Latin letters of Roman typing are not English words.
+  if (state.typedLetterCount > 0 && state.language !== 'roman') {
+    learnFromText(state, state.mirror.snapshot.textBefore);
+  }
+  if (text.trim() === '') {
+    state.typedLetterCount = 0;
+  }
+}
+
+export function typeSpace(state: KeyboardState): void {
+  const { lastEdit, timeMs } = state;
+  const { textBefore } = state.mirror.snapshot;
+  if (lastEdit?.type === 'candidate') {
+    // The candidate brought its own space, which this press stands for.
+    state.lastEdit = { type: 'space', timeMs };
+  } else if (isSecondSpace(state)) {
+    settleLastEdit(state);
+    replaceSuffix(
+      state,
+      ' ',
+      state.language === 'english' ? '. ' : ` ${MUCAAD} `,
+    );
+    updateShift(state);
+  } else {
+    typeText(state, ' ');
+    state.lastEdit ??= { type: 'space', timeMs };
+  }
+  // After punctuation a word follows; after a digit, often another number.
+  if (
+    state.page !== 'pad' &&
+    !state.guide &&
+    !ENDS_WITH_DIGIT.test(textBefore)
+  ) {
+    state.page = 'letters';
+  }
+}
+
+function isSecondSpace(state: KeyboardState): boolean {
+  const { lastEdit, field } = state;
+  const { textBefore } = state.mirror.snapshot;
+  const lastCharacter = textBefore.charAt(textBefore.length - 2);
+  return (
+    lastEdit !== null &&
+    lastEdit.type !== 'candidate' &&
+    state.timeMs - lastEdit.timeMs <= DOUBLE_SPACE_TIMEOUT_MS &&
+    field.kind === 'text' &&
+    textBefore.endsWith(' ') &&
+    (startsWithLetter(lastCharacter) ||
+      SENTENCE_FINAL_SYMBOL.test(lastCharacter))
+  );
+}
+
+export function typeBackspace(
+  state: KeyboardState,
+  unit: 'character' | 'word',
+): void {
+  if (!undoRomanConversion(state)) {
+    settleLastEdit(state);
+    const deletedText = deleteBackward(state, unit);
+    // Deleting a separator returns to a word that is already counted.
+    state.typedLetterCount =
+      unit === 'character' && startsWithLetter(deletedText)
+        ? Math.max(0, state.typedLetterCount - 1)
+        : 0;
+  }
+  updateShift(state);
+}
+
+export function typeEnter(state: KeyboardState): void {
+  const { acceptsNewline, enterKey } = state.field;
+  if (acceptsNewline && enterKey.actionId === null) {
+    typeText(state, '\n');
+    return;
+  }
+  settleLastEdit(state);
+  const isConverted = convertRomanWord(state, '');
+  if (
+    isConverted ||
+    (state.typedLetterCount > 0 && state.language !== 'roman')
+  ) {
+    learnFromText(state, state.mirror.snapshot.textBefore + '\n');
+  }
+  state.lastEdit = null;
+  state.typedLetterCount = 0;
+  sendEnterKey(state);
+}
+
+export function moveCursor(state: KeyboardState, direction: Direction): void {
+  leaveWord(state);
+  stepCursor(state, direction);
+  updateShift(state);
+}
