@@ -4,6 +4,10 @@ import sharp from 'sharp';
 
 import appConfig from '../../app.json';
 import packageConfig from '../../package.json';
+import { SAMPLE_FIELDS } from '../../scripts/native/protocolSamples';
+import { classifyIosField } from '../../src/engine/fields/iosField';
+import type { IosField } from '../../src/engine/protocol';
+import { createDictationUrl } from '../../src/engine/voice/transcriptFile';
 import { FONT_FAMILIES } from '../../src/styles/tokens';
 import {
   APP,
@@ -87,9 +91,8 @@ test('the app starts the component that app.json names', () => {
 });
 
 test('the app registers the URL scheme that the keyboard opens', () => {
-  expect(appInfo.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([
-    'santalikeyboard',
-  ]);
+  const [scheme] = createDictationUrl('sat').split('://');
+  expect(appInfo.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([scheme]);
 });
 
 test.each([
@@ -120,6 +123,24 @@ test.each(Object.entries(FONT_FAMILIES))(
     );
   },
 );
+
+test.each([
+  ['password', 'password'],
+  ['newPassword', 'password'],
+  ['oneTimeCode', 'number'],
+  ['creditCardNumber', 'number'],
+  ['telephoneNumber', 'phone'],
+  ['emailAddress', 'email'],
+  ['username', 'email'],
+  ['URL', 'url'],
+])('the engine reads the content type %s as a %s field', (constant, kind) => {
+  const [, textContentType] = readText(
+    `ios/${KEYBOARD}/KeyboardViewController+Platform.swift`,
+  ).match(new RegExp(`\\.${constant}: "(.+)"`));
+  const field = { ...SAMPLE_FIELDS.ios, textContentType } as IosField;
+
+  expect(classifyIosField(field).kind).toBe(kind);
+});
 
 test('the launch screen names assets of the catalog', () => {
   const { UIColorName, UIImageName } = appInfo.UILaunchScreen;
