@@ -3,9 +3,14 @@ import type { Page } from 'playwright-core';
 import type { UiLanguage } from '../../../src/engine/settings';
 import { aboutStrings } from '../../../src/localization/aboutStrings';
 import { settingsStrings } from '../../../src/localization/settingsStrings';
+import { voiceStrings } from '../../../src/localization/voiceStrings';
 import type { PhoneOptions } from '../../browser/browser';
 import { openTab } from '../../browser/phoneActions';
 import type { Scene } from '../scene';
+
+type Strings = (typeof voiceStrings &
+  typeof settingsStrings &
+  typeof aboutStrings)[UiLanguage];
 
 const READY: PhoneOptions = {
   inputMethodStatus: { isEnabled: true, isSelected: true },
@@ -16,9 +21,7 @@ const IOS: PhoneOptions = { ...READY, platform: 'ios' };
 function createScene(
   name: string,
   options: PhoneOptions,
-  getPath: (
-    strings: (typeof settingsStrings & typeof aboutStrings)[UiLanguage],
-  ) => string[] = () => [],
+  getPath: (strings: Strings) => string[] = () => [],
   isScrolledToEnd: boolean = false,
 ): Scene {
   return {
@@ -27,6 +30,7 @@ function createScene(
     async prepare(page, uiLanguage) {
       await openTab(page, 'Settings');
       for (const label of getPath({
+        ...voiceStrings[uiLanguage],
         ...settingsStrings[uiLanguage],
         ...aboutStrings[uiLanguage],
       })) {
@@ -49,7 +53,7 @@ export const SCENES: Scene[] = [
   createScene('list-end', READY, () => [], true),
   createScene('list-setup', {}),
   createScene('list-ios', IOS, () => [], true),
-  createScene('voice-language', READY, strings => [strings.voiceLanguage]),
+  createScene('voice-language', READY, strings => [strings.languageLabel]),
   createScene('clear-words', READY, strings => [strings.clearWords]),
   createScene('clear-words-ios', IOS, strings => [strings.clearWords]),
   createScene('words-cleared', READY, strings => [

@@ -34,6 +34,7 @@ export function NotepadTab(): ReactElement {
   const hasRecoveryNotice = useObservable(notesService.hasRecoveryNotice);
   const [query, setQuery] = useState('');
   const hasNotes = notes.length > 0;
+  const isSearching = hasNotes && query !== '';
 
   useEffect(() => startIndexing(notes), [notes]);
 
@@ -43,7 +44,7 @@ export function NotepadTab(): ReactElement {
   );
 
   function openNewNote(): void {
-    // Otherwise the search would hide the new note.
+    // A query remains if its last result was the last note, and it would hide the new one.
     setQuery('');
     navigation.navigate('NoteEditor', {});
   }
@@ -88,12 +89,14 @@ export function NotepadTab(): ReactElement {
         pointerEvents="box-none"
         style={tw`absolute inset-x-4 bottom-4 gap-2`}
       >
-        <Button
-          icon="add"
-          label={strings.newNote}
-          onPress={openNewNote}
-          style={[tw`self-end min-h-14 px-5 rounded-card`, FLOATING_SHADOW]}
-        />
+        {!isSearching && (
+          <Button
+            icon="add"
+            label={strings.newNote}
+            onPress={openNewNote}
+            style={[tw`self-end min-h-14 px-5 rounded-card`, FLOATING_SHADOW]}
+          />
+        )}
         <UndoToasts />
       </View>
     </Screen>

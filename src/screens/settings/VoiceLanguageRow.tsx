@@ -10,13 +10,13 @@ import { SETTING_OPTIONS, type VoiceLanguage } from '../../engine/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { commonStrings } from '../../localization/commonStrings';
-import { settingsStrings } from '../../localization/settingsStrings';
+import { voiceStrings } from '../../localization/voiceStrings';
 import { SettingRow } from './SettingRow';
 
 /** The default voice language, and the dialog that chooses it. */
 export function VoiceLanguageRow(): ReactElement {
   const { tw } = useTheme();
-  const strings = useStrings(settingsStrings);
+  const strings = useStrings(voiceStrings);
   const { cancel } = useStrings(commonStrings);
   const { voiceLanguage } = useSettings();
   const updateSettings = useUpdateSettings();
@@ -31,18 +31,18 @@ export function VoiceLanguageRow(): ReactElement {
     <>
       <SettingRow
         icon="mic"
-        label={strings.voiceLanguage}
-        detail={strings.voiceLanguages[voiceLanguage]}
+        label={strings.languageLabel}
+        detail={strings.languages[voiceLanguage]}
         onPress={() => setIsChoosing(true)}
       />
       <Dialog
         isVisible={isChoosing}
-        title={strings.voiceLanguage}
+        title={strings.languageLabel}
         onDismiss={() => setIsChoosing(false)}
       >
         <View
           role="radiogroup"
-          aria-label={strings.voiceLanguage}
+          aria-label={strings.languageLabel}
           style={tw`-mx-4`}
         >
           {SETTING_OPTIONS.voiceLanguage.map(language => (
@@ -50,7 +50,7 @@ export function VoiceLanguageRow(): ReactElement {
               key={language}
               role="radio"
               aria-checked={language === voiceLanguage}
-              label={strings.voiceLanguages[language]}
+              label={strings.languages[language]}
               onPress={() => selectLanguage(language)}
               accessory={
                 language === voiceLanguage ? (

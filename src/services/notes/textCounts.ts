@@ -1,13 +1,13 @@
+import { TEXT_UNIT_PATTERN } from '../../engine/editing/textUnits';
+
 export interface TextCounts {
   wordCount: number;
   /** An emoji, or a letter with its combining marks, counts once. Each Ol Chiki mark counts once. */
   characterCount: number;
 }
 
-const EMOJI_PART =
-  '\\p{Extended_Pictographic}[\\p{M}\\p{Emoji_Modifier}\\u{e0020}-\\u{e007f}]*';
 const CHARACTER = new RegExp(
-  `\\p{Regional_Indicator}{2}|${EMOJI_PART}(?:\\u200d${EMOJI_PART})*|\\r\\n|[^][\\p{M}\\u200c\\u200d]*`,
+  `(?:${TEXT_UNIT_PATTERN})[\\p{M}\\u200c\\u200d]*`,
   'gu',
 );
 /** Runs of characters that never join the one before them, which need no match each. */

@@ -10,8 +10,8 @@ export interface Credit {
   source: string;
   /** A key of `licenseTexts.json`. */
   license: string;
-  /** The notice that the licence requires beside its text, if any. */
-  copyright?: string;
+  /** The copyright notices that the licence requires beside its text. */
+  notices: string[];
 }
 
 export function getCredits(group: (typeof CREDIT_GROUPS)[number]): Credit[] {
@@ -20,6 +20,5 @@ export function getCredits(group: (typeof CREDIT_GROUPS)[number]): Credit[] {
 
 export function getLicenseParagraphs(credit: Credit): string[] {
   const licenseTexts: Record<string, string[]> = LICENSE_TEXTS;
-  const paragraphs = licenseTexts[credit.license];
-  return credit.copyright ? [credit.copyright, ...paragraphs] : paragraphs;
+  return [...credit.notices, ...licenseTexts[credit.license]];
 }
