@@ -8,10 +8,14 @@ import {
   spellUnknownWord,
 } from '../../language/transliteration/readings';
 import { segmentEnglish } from '../../language/transliteration/rules/englishRules';
+import { VOWEL_CHANGE_COST } from '../../language/transliteration/rules/everydayRules';
+import type { Segment } from '../../language/transliteration/segments';
 import {
+  INITIAL_BEAM,
   searchBeams,
   spellByRule,
   type Beam,
+  type Spelling,
 } from '../../language/transliteration/spellingSearch';
 import {
   CANDIDATE_COUNT,
@@ -38,8 +42,11 @@ const MAX_WORD_LENGTH = 48;
 const COST_WEIGHT = 1.5;
 /** A known word that scores less loses the first position to the spelling by rule. */
 const RULE_SPELLING_SCORE = -18;
+const MAX_SHORT_WORD_LENGTH = 4;
+const OTHER_WORD_PENALTY = 3;
 const COMPLETION_PENALTY = 3;
-const COMPLETED_PREFIX_COUNT = 3;
+const COMPLETED_PREFIX_COUNT = 2;
+const MAX_PREFIX_COST_DIFFERENCE = 1;
 /** An English word's loan competes as if it were a less usual Santali spelling. */
 const LOAN_PENALTY = 2;
 /** Shorter English words are mostly Santali words too: do, are, am. */
@@ -52,8 +59,30 @@ function getTypedWord(textBefore: string): string {
   return match ? match[0] : '';
 }
 
+/** In a short word, a changed vowel makes another word: ji is not ᱡᱮ. */
+function getPenalty({ text, cost }: Spelling): number {
+  const isOtherWord =
+    text.length <= MAX_SHORT_WORD_LENGTH && cost >= VOWEL_CHANGE_COST;
+  return COST_WEIGHT * cost + (isOtherWord ? OTHER_WORD_PENALTY : 0);
+}
+
 function sortByScore(candidates: Candidate[]): Candidate[] {
   return candidates.sort((first, second) => second.score - first.score);
+}
+
+/** Returns the cheapest spellings, without ᱠᱟᱹ beside ᱠᱟ, whose completions include its own. */
+function selectPrefixes(beam: Beam): Beam {
+  const prefixes: Beam = [];
+  for (const spelling of beam) {
+    if (
+      prefixes.length < COMPLETED_PREFIX_COUNT &&
+      spelling.cost <= beam[0].cost + MAX_PREFIX_COST_DIFFERENCE &&
+      !prefixes.some(prefix => spelling.text.startsWith(prefix.text))
+    ) {
+      prefixes.push(spelling);
+    }
+  }
+  return prefixes;
 }
 
 export function createRomanPredictor(
@@ -64,6 +93,32 @@ export function createRomanPredictor(
     host.loadModel('pronunciation'),
   );
 
+  let lastSearch = {
+    textBefore: '',
+    segments: [] as Segment[],
+    beams: [INITIAL_BEAM],
+  };
+
+  /** A key press changes only the last segments. Nothing is learned between two letters. */
+  function searchNextBeams(textBefore: string, segments: Segment[]): Beam[] {
+    let sharedCount = 0;
+    if (textBefore.slice(0, -1) === lastSearch.textBefore) {
+      while (
+        sharedCount < segments.length &&
+        segments[sharedCount] === lastSearch.segments[sharedCount]
+      ) {
+        sharedCount++;
+      }
+    }
+    const beams = searchBeams(
+      segments,
+      predictor.getLexicon('olchiki'),
+      lastSearch.beams.slice(0, sharedCount + 1),
+    );
+    lastSearch = { textBefore, segments, beams };
+    return beams;
+  }
+
   function scoreWord(
     context: string,
     text: string,
@@ -73,17 +128,11 @@ export function createRomanPredictor(
     return { text, score: score - penalty };
   }
 
-  function findKnownWords(
-    context: string,
-    beam: Beam,
-    penalty: number,
-  ): Candidate[] {
+  function findKnownWords(context: string, beam: Beam): Candidate[] {
     const lexicon = predictor.getLexicon('olchiki');
     return beam
       .filter(({ text }) => lexicon.getFrequency(text) > 0)
-      .map(({ text, cost }) =>
-        scoreWord(context, text, COST_WEIGHT * cost + penalty),
-      );
+      .map(spelling => scoreWord(context, spelling.text, getPenalty(spelling)));
   }
 
   /** People type a loan in its English spelling: school, not skul. */
@@ -101,7 +150,7 @@ export function createRomanPredictor(
   }
 
   function findCompletions(context: string, beam: Beam): Candidate[] {
-    const prefixes = beam.slice(0, COMPLETED_PREFIX_COUNT);
+    const prefixes = selectPrefixes(beam);
     return predictor
       .getCompletions(
         context,
@@ -122,10 +171,10 @@ export function createRomanPredictor(
   function getCandidates(context: string, typedWord: string): string[] {
     const lexicon = predictor.getLexicon('olchiki');
     const segments = segmentEverydayLatin(convertLatinToPhonemes(typedWord));
-    const beams = searchBeams(segments, lexicon);
+    const beams = searchNextBeams(context + typedWord, segments);
     const beam = beams[segments.length];
     const [bestMatch, ...otherMatches] = sortByScore([
-      ...findKnownWords(context, beam, 0),
+      ...findKnownWords(context, beam),
       ...findLoans(context, typedWord),
       {
         text: spellUnknownWord(segments, beams, lexicon),

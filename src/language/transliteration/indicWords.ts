@@ -23,15 +23,19 @@ const SANTALI_SPELLINGS = [
 const MIN_SANTALI_WORD_SHARE = 0.25;
 /** Fewer words cannot show their language, and this is a Santali keyboard. */
 const MIN_FOREIGN_WORD_COUNT = 3;
+/** A word this rare may be two words that the writer ran together. */
+const MAX_COMPOUND_READING_SCORE = -14;
 
 function transliterateSantaliWord(word: string, lexicon: Lexicon): string {
   const segments = segmentSantaliIndic(convertIndicToPhonemes(word, true));
   const reading = readSantaliWord(segments, lexicon);
-  const text = reading.isAttested
-    ? reading.text
-    : splitCompound(segments, lexicon) ?? reading.text;
+  const text =
+    reading.score > MAX_COMPOUND_READING_SCORE
+      ? reading.text
+      : splitCompound(segments, lexicon) ?? reading.text;
   // A final period ends the sentence, unless it stood for ᱹ.
-  return word.endsWith('.') && !/[ᱹᱺ]$/.test(text) ? `${text}.` : text;
+  const isMark = /[ᱹᱺ]$/.test(text) || /\u0b4d\u200c.*\u0b3e\.$/.test(word);
+  return word.endsWith('.') && !isMark ? `${text}.` : text;
 }
 
 function transliterateForeignWord(word: string, lexicon: Lexicon): string {

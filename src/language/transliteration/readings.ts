@@ -20,7 +20,7 @@ const MIN_STEM_SEGMENT_COUNT = 3;
 const MAX_STEM_COST = 1.5;
 /** A stem may be this much less likely for each further segment that it covers. */
 const STEM_SCORE_PER_SEGMENT = 2;
-const MIN_COMPOUND_SCORE = -23;
+const MIN_COMPOUND_SCORE = -22;
 /** A second word this frequent is a suffix, which stays attached. */
 const MIN_SUFFIX_SCORE = -6.5;
 

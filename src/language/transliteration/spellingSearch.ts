@@ -34,11 +34,7 @@ function appendLetters(text: string, letters: string): string {
   return text + (followsVowel ? letters : letters.slice(1));
 }
 
-export function extendBeam(
-  beam: Beam,
-  segment: Segment,
-  lexicon: Lexicon,
-): Beam {
+function extendBeam(beam: Beam, segment: Segment, lexicon: Lexicon): Beam {
   const extensions: Spelling[] = [];
   for (const letters in segment) {
     for (const prefix of beam) {
@@ -65,11 +61,18 @@ export function extendBeam(
   return nextBeam;
 }
 
-/** Element `index` of the result is the beam after the first `index` segments. */
-export function searchBeams(segments: Segment[], lexicon: Lexicon): Beam[] {
-  const beams = [INITIAL_BEAM];
-  for (const segment of segments) {
-    beams.push(extendBeam(beams[beams.length - 1], segment, lexicon));
+/**
+ * Element `index` of the result is the beam after the first `index` segments.
+ * `firstBeams` are the elements that an earlier search already found.
+ */
+export function searchBeams(
+  segments: Segment[],
+  lexicon: Lexicon,
+  firstBeams: Beam[] = [INITIAL_BEAM],
+): Beam[] {
+  const beams = [...firstBeams];
+  for (let index = beams.length - 1; index < segments.length; index++) {
+    beams.push(extendBeam(beams[index], segments[index], lexicon));
   }
   return beams;
 }

@@ -11,17 +11,20 @@ import {
   type VowelSegments,
 } from './scholarlyRules';
 
+/** Dialects swap e and i, and Hindi spelling has a for ᱚ: bharat. */
+export const VOWEL_CHANGE_COST = 2.5;
+
 const EVERYDAY_VOWELS: VowelSegments = {
   ...SCHOLARLY_VOWELS,
-  a: { ᱟ: 0, ᱟᱹ: 0.3, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: 2.5 },
+  a: { ᱟ: 0, ᱟᱹ: 0.3, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST },
   o: { ᱚ: 0, ᱳ: 0, ᱚᱸ: 0.7, ᱳᱸ: 0.7, ᱟ: 3.5 },
-  e: { ᱮ: 0, ᱮᱸ: 0.7, ᱮᱹ: 0.7, ᱮᱺ: 0.7, ᱤ: 2.5 },
-  i: { ᱤ: 0, ᱤᱸ: 0.7, ᱮ: 2.5 },
+  e: { ᱮ: 0, ᱮᱸ: 0.7, ᱮᱹ: 0.7, ᱮᱺ: 0.7, ᱤ: VOWEL_CHANGE_COST },
+  i: { ᱤ: 0, ᱤᱸ: 0.7, ᱮ: VOWEL_CHANGE_COST },
   u: { ᱩ: 0, ᱩᱸ: 0.7 },
 };
 
 /** ä is an a beside a syllable with i or u, where vowel harmony favours ᱟᱹ. */
-const HARMONIC_A = { ᱟᱹ: 0, ᱟ: 0, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: 2.5 };
+const HARMONIC_A = { ᱟᱹ: 0, ᱟ: 0, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST };
 
 function createDigraphRules(): SpellingRule[] {
   return [
@@ -95,7 +98,7 @@ export function createEverydayRules(): SpellingRule[] {
     ...createUnmarkedStopRules(),
     [EDGE, 'n', ANY, { ᱱ: 0, ᱧ: 1 }],
     [ANY, 'n', 'k', { ᱝ: 0, ᱱ: 0.2, ᱸ: 1, ᱧ: 1.5 }],
-    [ANY, 'n', 'td', { ᱱ: 0, ᱬ: 0.5, ᱸ: 1, ᱸᱬ: 1, ᱝ: 1.5, ᱧ: 1.5 }],
+    [ANY, 'n', 'td', { ᱱ: 0, ᱬ: 0.5, ᱸ: 2, ᱸᱬ: 1, ᱝ: 1.5, ᱧ: 1.5 }],
     [ANY, 'n', 'c', { ᱧ: 0, ᱱ: 0.5, ᱸ: 1 }],
     [ANY, 'n', 'r', { ᱱ: 0, ᱸ: 0.5, ᱝ: 1.5, ᱧ: 1.5, '': 2 }],
     [ANY, 'n', VOWEL, { ᱱ: 0, ᱧ: 1, ᱬ: 1, ᱝ: 2 }],

@@ -68,14 +68,16 @@ function createSantaliIndicRules(): SpellingRule[] {
     [ANY, 'ṃj', '·', { ᱧ: 0, ᱧᱡ: 2, ᱸᱡ: 2 }],
     ['aạ', 'a', ANY, { '': 0, ᱣᱟ: 1, ᱭᱟ: 1, ᱟ: 1 }],
     ['ạ', 'ạ', ANY, { '': 0 }],
+    ['i', 'i', ANY, { '': 0, ᱻ: 0, ᱭᱤ: 0.5 }],
     ['aạäe~', 'o', ANY, { ᱣ: 0, ᱶ: 1, ᱚ: 2, ᱳ: 2 }],
+    [CONSONANT, 'e', ANY, { ...SCHOLARLY_VOWELS.e, ᱮᱸ: 1, ᱤ: 1.2 }],
     [ANY, 'o', ANY, SCHOLARLY_VOWELS.o],
     [ANY, 'L', ANY, { ᱲ: 0, ᱞ: 1 }],
     [
       `${CONSONANT}${EDGE}L`,
       'ə',
       `${VOWEL}${CONSONANT}L~`,
-      { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 3 },
+      { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 2 },
     ],
     ...createIndicRules(),
   ];
