@@ -40,7 +40,7 @@ it.each([
     await pressButton(/^Layout and size/);
     const getLetterStyle = () =>
       screen.getByText('ᱚ', { includeHiddenElements: true }).props.style;
-    const getLetterFrame = () => screen.getByTestId('key:ᱚ').props.style;
+    const getLetterFrame = () => screen.getByTestId('key:key:ᱚ').props.style;
     const previousLook = [getLetterStyle(), getLetterFrame()];
     pressControl(role, name);
     expect(readSettings(device.stores.settings)).toMatchObject(
