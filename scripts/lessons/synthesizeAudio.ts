@@ -6,7 +6,11 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { listClips, type Clip } from '../../src/services/lessons/clips';
+import {
+  CHIME_CLIP,
+  listClips,
+  type Clip,
+} from '../../src/services/lessons/clips';
 import { getPronunciation } from './phonemes';
 
 const OUTPUT_DIRECTORY = 'assets/audio';
@@ -21,6 +25,9 @@ const TARGET_RMS_LEVEL = 0.14;
 const MIN_AUDIBLE_DURATION_MS = 100;
 /** Some phones drop the start of a clip. The end separates clips in a sequence. */
 const PADDING_FILTER = 'adelay=80,apad=pad_dur=0.25';
+
+const CHIME_FREQUENCIES_HZ = [659, 988];
+const CHIME_NOTE_SAMPLE_COUNT = 2600;
 
 function runEspeak(phonemes: string, outputArguments: string[]): Buffer {
   return execFileSync('espeak-ng', [
@@ -46,6 +53,20 @@ function synthesizeSpeech(clip: Clip): Buffer {
   return runEspeak(phonemes, ['--stdout']).subarray(WAV_HEADER_LENGTH);
 }
 
+function synthesizeChime(): Buffer {
+  const samples = CHIME_FREQUENCIES_HZ.flatMap(frequencyHz =>
+    Array.from({ length: CHIME_NOTE_SAMPLE_COUNT }, (_, index) => {
+      const amplitude =
+        (FULL_SCALE / 2) * (1 - index / CHIME_NOTE_SAMPLE_COUNT);
+      return (
+        amplitude *
+        Math.sin((2 * Math.PI * frequencyHz * index) / SAMPLE_RATE_HZ)
+      );
+    }),
+  );
+  return Buffer.from(Int16Array.from(samples).buffer);
+}
+
 /** Clips are too short for a LUFS measurement, so the gain evens their RMS level. */
 function measureGain(clip: Clip, samples: Buffer): number {
   const levels = [...new Int16Array(new Uint8Array(samples).buffer)]
@@ -60,7 +81,8 @@ function measureGain(clip: Clip, samples: Buffer): number {
 }
 
 function writeClip(clip: Clip, outputPath: string): void {
-  const samples = synthesizeSpeech(clip);
+  const samples =
+    clip === CHIME_CLIP ? synthesizeChime() : synthesizeSpeech(clip);
   const filter = `volume=${measureGain(clip, samples)},${PADDING_FILTER}`;
   const options =
     `-v error -f s16le -ar ${SAMPLE_RATE_HZ} -ac 1 -i - -af ${filter} ` +

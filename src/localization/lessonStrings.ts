@@ -57,7 +57,7 @@ export const courseStrings = defineStrings({
     resetProgress: 'ᱱᱚᱢᱵᱚᱨ ᱠᱚ ᱢᱮᱴᱟᱣ ᱢᱮ',
     resetTitle: 'ᱱᱚᱢᱵᱚᱨ ᱠᱚᱢ ᱢᱮᱴᱟᱣᱟ?',
     resetMessage:
-      'ᱱᱚᱣᱟ ᱯᱷᱚᱱ ᱨᱮᱭᱟᱜ ᱡᱚᱛᱚ ᱱᱚᱢᱵᱚᱨ ᱢᱮᱴᱟᱜᱼᱟ ᱾ ᱯᱟᱴᱷ ᱑ ᱠᱷᱚᱱ ᱫᱩᱦᱲᱟᱹ ᱮᱦᱚᱵᱚᱜᱼᱟ ᱾',
+      'ᱱᱚᱣᱟ ᱯᱷᱚᱱ ᱨᱮᱭᱟᱜ ᱡᱚᱛᱚ ᱱᱚᱢᱵᱚᱨ ᱢᱮᱴᱟᱣᱜᱼᱟ ᱾ ᱯᱟᱴᱷ ᱑ ᱠᱷᱚᱱ ᱫᱩᱦᱲᱟᱹ ᱮᱦᱚᱵᱚᱜᱼᱟ ᱾',
     reset: 'ᱢᱮᱴᱟᱣ ᱢᱮ',
     resetDone: 'ᱱᱚᱢᱵᱚᱨ ᱠᱚ ᱢᱮᱴᱟᱣ ᱮᱱᱟ',
     chartHint: 'ᱧᱮᱞ ᱟᱨ ᱟᱸᱡᱚᱢ ᱞᱟᱹᱜᱤᱫ ᱢᱤᱫ ᱪᱤᱠᱤ ᱚᱛᱟᱭ ᱢᱮ ᱾',
@@ -71,7 +71,7 @@ export const courseStrings = defineStrings({
     previous: 'ᱛᱟᱭᱚᱢᱟᱜ',
     next: 'ᱞᱟᱦᱟ',
     voiceNotice:
-      'ᱱᱚᱣᱟ ᱟᱲᱟᱝ ᱫᱚ ᱠᱚᱢᱯᱩᱴᱚᱨ ᱛᱮ ᱵᱮᱱᱟᱣ ᱟᱠᱟᱱᱟ ᱾ ᱴᱷᱤᱠ ᱟᱲᱟᱝ ᱥᱟᱱᱛᱟᱲᱤ ᱨᱚᱲ ᱦᱚᱲ ᱴᱷᱮᱱ ᱟᱸᱡᱚᱢ ᱢᱮ ᱾',
+      'ᱱᱚᱣᱟ ᱟᱲᱟᱝ ᱫᱚ ᱠᱚᱢᱯᱤᱭᱩᱴᱟᱨ ᱛᱮ ᱵᱮᱱᱟᱣ ᱟᱠᱟᱱᱟ ᱾ ᱴᱷᱤᱠ ᱟᱲᱟᱝ ᱥᱟᱱᱛᱟᱲᱤ ᱨᱚᱲ ᱦᱚᱲ ᱴᱷᱮᱱ ᱟᱸᱡᱚᱢ ᱢᱮ ᱾',
   },
 });
 
@@ -127,7 +127,8 @@ export const lessonStrings = defineStrings({
     typedSoFar: (text: string) => `Typed so far: ${text}`,
     wrongKey: 'Tap the highlighted key.',
     correct: 'Correct!',
-    incorrect: 'Not quite',
+    incorrect: 'Not quite.',
+    almost: 'Almost!',
     asIn: (symbol: string, word: string) => `${symbol} as in ${word}`,
     outcomeTitles: {
       failed: 'Keep practising',
@@ -156,7 +157,7 @@ export const lessonStrings = defineStrings({
     continue: 'ᱞᱟᱦᱟᱜ ᱢᱮ',
     listen: 'ᱟᱸᱡᱚᱢ ᱢᱮ',
     soundFailed: 'ᱥᱟᱰᱮ ᱵᱟᱹᱱᱩᱜᱼᱟ ᱾ ᱫᱩᱦᱲᱟᱹ ᱚᱛᱟᱭ ᱢᱮ',
-    synthesizedVoice: 'ᱠᱚᱢᱯᱩᱴᱚᱨ ᱟᱲᱟᱝ',
+    synthesizedVoice: 'ᱠᱚᱢᱯᱤᱭᱩᱴᱟᱨ ᱟᱲᱟᱝ',
     badges: {
       letter: 'ᱱᱟᱶᱟ ᱪᱤᱠᱤ',
       mark: 'ᱱᱟᱶᱟ ᱪᱤᱱᱦᱟᱹ',
@@ -194,12 +195,13 @@ export const lessonStrings = defineStrings({
     typedSoFar: text => `ᱚᱞ ᱟᱠᱟᱱᱟ: ${text}`,
     wrongKey: 'ᱨᱚᱝ ᱟᱠᱟᱱ ᱪᱤᱠᱤ ᱚᱛᱟᱭ ᱢᱮ ᱾',
     correct: 'ᱴᱷᱤᱠ ᱜᱮᱭᱟ!',
-    incorrect: 'ᱵᱟᱝ ᱴᱷᱤᱠᱟ',
+    incorrect: 'ᱵᱟᱝ ᱴᱷᱤᱠᱟ ᱾',
+    almost: 'ᱠᱟᱹᱴᱤᱡ ᱵᱷᱩᱞ ᱮᱱᱟ ᱾',
     asIn: (symbol, word) => `${symbol} ᱛᱮ ${word}`,
     outcomeTitles: {
       failed: 'ᱟᱨᱦᱚᱸ ᱠᱩᱨᱩᱢᱩᱴᱩᱭ ᱢᱮ',
       passed: 'ᱥᱟᱨᱦᱟᱣ!',
-      courseCompleted: 'ᱚᱞ ᱪᱤᱠᱤᱢ ᱯᱟᱲᱦᱟᱣ ᱫᱟᱲᱮᱭᱟᱜᱼᱟ!',
+      courseCompleted: 'ᱚᱞ ᱪᱤᱠᱤ ᱯᱟᱲᱦᱟᱣ ᱮᱢ ᱫᱟᱲᱮᱭᱟᱜᱼᱟ!',
     },
     failedMessage: score =>
       `ᱱᱚᱣᱟ ᱯᱟᱴᱷ ᱯᱩᱨᱟᱹᱣ ᱞᱟᱹᱜᱤᱫ ${formatSantali(score)} ᱱᱚᱢᱵᱚᱨ ᱧᱟᱢ ᱢᱮ ᱾`,

@@ -47,8 +47,8 @@ export function BuildQuestion({
     setSpelling(next);
     if (next.typedLength === answer.length) {
       onAnswer({ text: answer, missedTexts: next.missedCharacters });
-      player.playClips(getClips(answer));
     } else if (next.typedLength > previous.typedLength) {
+      // The last clip of a symbol is its sound.
       player.playClips(getClips(answer[previous.typedLength]).slice(-1));
     }
   }

@@ -18,6 +18,7 @@ import {
 } from '../../services/lessons/symbolLabels';
 import { StepFooter } from './StepFooter';
 import { useGuardedPress } from './useGuardedPress';
+import { useAutoPlay } from './useLessonServices';
 
 const MAX_FEEDBACK_SCALE = 1.3;
 
@@ -53,12 +54,15 @@ export function FeedbackPanel({
   const guardPress = useGuardedPress();
   const explanation = useExplanation(exercise);
   const { background, foreground } = isCorrect ? TONES.success : TONES.warning;
-  const title = isCorrect ? strings.correct : strings.incorrect;
+  const mistakeTitle =
+    exercise.type === 'build' ? strings.almost : strings.incorrect;
+  const title = isCorrect ? strings.correct : mistakeTitle;
   const textProps = {
     color: foreground,
     maxFontSizeMultiplier: MAX_FEEDBACK_SCALE,
   };
 
+  useAutoPlay(getSubject(exercise), isCorrect);
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${title} ${explanation}`),
     [title, explanation],

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../context/ThemeContext';
-import { getBaseLetter } from '../../services/lessons/symbolLabels';
+import { getMarkBaseLetter } from '../../engine/layout/layouts';
 import type { ColorName } from '../../styles/tokens';
 
 const DEFAULT_MAX_SIZE_DP = 34;
@@ -28,7 +28,7 @@ export function Glyph({
   emphasizedText,
 }: GlyphProps): ReactElement {
   const { tw } = useTheme();
-  const baseLetter = getBaseLetter(text);
+  const baseLetter = getMarkBaseLetter(text);
   const parts = emphasizedText
     ? text.split(new RegExp(`(${emphasizedText})`))
     : [text];
@@ -42,9 +42,7 @@ export function Glyph({
       color={color}
       style={tw`text-center`}
     >
-      {baseLetter !== '' && (
-        <Text style={tw`text-controlTrack`}>{baseLetter}</Text>
-      )}
+      {baseLetter && <Text style={tw`text-controlTrack`}>{baseLetter}</Text>}
       {parts.map((part, index) =>
         part === emphasizedText ? (
           <Text key={index} style={tw`text-primary underline`}>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -28,6 +28,9 @@ import type { LearnScreenProps } from './learnRoutes';
 import { LessonRow } from './LessonRow';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useProgressService } from './useLessonServices';
+
+/** The next lesson is scrolled to no lower than this, with earlier lessons above it. */
+const NEXT_LESSON_OFFSET_DP = 320;
 
 interface AlphabetCardProps {
   learnedCount: number;
@@ -117,6 +120,19 @@ export function LessonListScreen({
   const { tabs } = useStrings(commonStrings);
   const showToast = useToast();
   const progress = useObservable(useProgressService().progress);
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const revealedLessonId = useRef<string | null>(null);
+
+  /** Scrolls once for each new next lesson, so the list otherwise keeps its position. */
+  function revealLesson(lessonId: string, y: number): void {
+    if (revealedLessonId.current !== lessonId) {
+      revealedLessonId.current = lessonId;
+      scrollView.current?.scrollTo({
+        y: Math.max(y - NEXT_LESSON_OFFSET_DP, 0),
+        animated: false,
+      });
+    }
+  }
 
   function openLesson({ id, order }: Lesson): void {
     if (progress[order - 1].status === 'locked') {
@@ -129,7 +145,10 @@ export function LessonListScreen({
   return (
     <Screen>
       <ScreenTitle title={tabs.Learn} />
-      <ScrollView contentContainerStyle={tw`gap-3 px-4 pt-1 pb-4`}>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={tw`gap-3 px-4 pt-1 pb-4`}
+      >
         <UnsavedNotice />
         {progress.every(({ status }) => status === 'completed') && (
           <NoticeStrip
@@ -142,9 +161,16 @@ export function LessonListScreen({
           learnedCount={countLearnedLetters(progress)}
           onOpenChart={() => navigation.navigate('AlphabetChart')}
         />
+        {/* A change of status remounts a row, which reports its layout again. */}
         {getCourse().lessons.map((lesson, index) => (
           <LessonRow
-            key={lesson.id}
+            key={`${lesson.id} ${progress[index].status}`}
+            onLayout={
+              progress[index].status === 'available'
+                ? ({ nativeEvent }) =>
+                    revealLesson(lesson.id, nativeEvent.layout.y)
+                : undefined
+            }
             lesson={lesson}
             progress={progress[index]}
             onPress={() => openLesson(lesson)}

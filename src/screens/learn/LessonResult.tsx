@@ -45,16 +45,18 @@ function ScoreCard({
   bestScore: number;
 }): ReactElement {
   const { tw } = useTheme();
+  const strings = useStrings(lessonStrings);
+  const courseTexts = useStrings(courseStrings);
   return (
     <Card
       style={tw`self-stretch flex-row flex-wrap items-center justify-between gap-2 px-4 py-3`}
     >
       <View>
         <AppText variant="heading" size={24}>
-          {useStrings(lessonStrings).score(score)}
+          {strings.score(score)}
         </AppText>
         <AppText variant="secondary">
-          {useStrings(courseStrings).bestScore(bestScore)}
+          {courseTexts.bestScore(bestScore)}
         </AppText>
       </View>
       <View style={tw`flex-row gap-1`}>
@@ -117,8 +119,7 @@ export function LessonResult({
     courseCompleted: strings.courseCompletedMessage,
   }[outcome];
   const ringSymbols = lesson.letters.length > 0 ? lesson.letters : [...VOWELS];
-  // Stops a practice clip on leaving.
-  useAutoPlay('');
+  useAutoPlay('', isPassed);
 
   return (
     <>

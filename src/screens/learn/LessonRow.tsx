@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
@@ -21,7 +21,7 @@ const STATUS_TILES = {
 /** The preview is cut to about one line on a small phone. */
 const MAX_PREVIEW_CHARACTER_COUNT = 10;
 
-interface LessonRowProps {
+interface LessonRowProps extends Pick<ViewProps, 'onLayout'> {
   lesson: Lesson;
   progress: LessonProgress;
   onPress: () => void;
@@ -45,6 +45,7 @@ export function LessonRow({
   lesson,
   progress,
   onPress,
+  onLayout,
 }: LessonRowProps): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(courseStrings);
@@ -58,6 +59,7 @@ export function LessonRow({
     <Touchable
       aria-label={[number, title, statusText, ...scoreTexts].join(', ')}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         tw`flex-row flex-wrap items-center gap-3 px-3.5 py-2.5 rounded-card bg-surface border-2 border-${
           isAvailable ? 'primary' : 'surface'

@@ -8,7 +8,7 @@ import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getWord } from '../../services/lessons/course';
 import type { Exercise } from '../../services/lessons/courseSchema';
-import { getName } from '../../services/lessons/symbolLabels';
+import { getOptionLabel } from '../../services/lessons/symbolLabels';
 import { CARD_SHADOW } from '../../styles/shadows';
 import type { ColorName } from '../../styles/tokens';
 import { CountDots } from './CountDots';
@@ -103,11 +103,7 @@ export function OptionGrid({
         return (
           <Touchable
             key={option}
-            aria-label={
-              variant === 'word'
-                ? getWord(option).meaning
-                : getName(option, language)
-            }
+            aria-label={getOptionLabel(exercise, option, language)}
             disabled={chosenOption !== null}
             onPress={guardPress(() => onChoose(option))}
             style={[

@@ -10,7 +10,7 @@ import { Badge } from '../../components/Badge';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getPromptText, getSubject } from '../../services/lessons/clips';
+import { getPromptText } from '../../services/lessons/clips';
 import type { QuestionStep } from '../../services/lessons/session';
 import { getLatinText } from '../../services/lessons/symbolLabels';
 import { QuestionPrompt } from './QuestionPrompt';
@@ -36,7 +36,7 @@ export function QuestionLayout({
     exercise.variant === 'sound'
       ? strings.soundQuestion(getLatinText(exercise.prompt))
       : strings.questions[exercise.variant];
-  useAutoPlay(isAnswered ? getSubject(exercise) : getPromptText(exercise));
+  useAutoPlay(getPromptText(exercise));
 
   /** On a small screen the keyboard or the feedback would cover the answer. */
   function revealAnswer(): void {

@@ -15,7 +15,7 @@ import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
 import { useIsCompact } from './useIsCompact';
 
-const GAP = '＿';
+const GAP = '__';
 
 interface PromptProps {
   exercise: Exercise;
@@ -54,7 +54,8 @@ function CaptionedPicture({
 function PromptContent({ exercise }: PromptProps): ReactElement {
   const { variant, prompt, answer } = exercise;
   const language = useUiLanguage();
-  const glyphSize = useIsCompact() ? 48 : 64;
+  const isCompact = useIsCompact();
+  const glyphSize = isCompact ? 48 : 64;
   const word = findWord(prompt);
   const wordProps = {
     picture: word?.picture,
@@ -100,11 +101,12 @@ function PromptContent({ exercise }: PromptProps): ReactElement {
 
 export function QuestionPrompt({ exercise }: PromptProps): ReactElement {
   const { tw } = useTheme();
+  const isCompact = useIsCompact();
   const spokenText = getPromptText(exercise);
   return (
     <Card
       style={tw`flex-row items-center gap-2 px-4 py-2 ${
-        useIsCompact() ? 'min-h-20' : 'min-h-26'
+        isCompact ? 'min-h-20' : 'min-h-26'
       }`}
     >
       <View style={tw`flex-1 ${spokenText ? 'items-start' : 'items-center'}`}>

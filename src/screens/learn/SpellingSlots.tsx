@@ -11,9 +11,10 @@ import { Glyph } from './Glyph';
 
 const SLOT_STYLES = {
   typed: { box: 'border-success bg-successTint', color: 'success' },
-  current: { box: 'border-primary bg-surface', color: 'fadedKeyLabel' },
-  wrong: { box: 'border-error bg-errorTint', color: 'error' },
-  pending: { box: 'border-dashed border-controlTrack', color: 'fadedKeyLabel' },
+  current: { box: 'border-primary bg-surface', color: 'textSecondary' },
+  // It looks like the highlighted key.
+  highlighted: { box: 'border-primary bg-primary', color: 'onPrimary' },
+  pending: { box: 'border-dashed border-controlTrack', color: 'textSecondary' },
 } as const;
 
 interface SpellingSlotsProps {
@@ -35,7 +36,7 @@ export function SpellingSlots({
 
   function getState(index: number): keyof typeof SLOT_STYLES {
     if (index === typedLength) {
-      return wrongCharacter ? 'wrong' : 'current';
+      return wrongCharacter ? 'highlighted' : 'current';
     }
     return index < typedLength ? 'typed' : 'pending';
   }
@@ -51,7 +52,7 @@ export function SpellingSlots({
           const state = getState(index);
           const { box, color } = SLOT_STYLES[state];
           const isShown =
-            isAnswerShown || state === 'typed' || state === 'wrong';
+            isAnswerShown || state === 'typed' || state === 'highlighted';
           return (
             <View
               key={index}

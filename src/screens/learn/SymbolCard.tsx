@@ -59,6 +59,8 @@ export function SymbolCard({ symbol, badge }: SymbolCardProps): ReactElement {
     .filter(Boolean)
     .join(' ');
   const glyphSize = text.length > 1 || kind === 'mark' || isCompact ? 104 : 150;
+  const nameSeparator =
+    kind === 'mark' || kind === 'punctuation' ? '\n' : ' · ';
   useAutoPlay(text);
 
   return (
@@ -77,7 +79,7 @@ export function SymbolCard({ symbol, badge }: SymbolCardProps): ReactElement {
           size={24}
           style={tw`text-center`}
         >
-          {`${getName(text, 'sat')} · ${getName(text, 'en')}`}
+          {`${getName(text, 'sat')}${nameSeparator}${getName(text, 'en')}`}
         </AppText>
         {equivalents.length > 0 && (
           <AppText variant="secondary" size={18}>

@@ -50,7 +50,7 @@ export function TracingStep({
   const [tracing, setTracing] = useState(EMPTY_TRACING);
   const isPassed = tracing.verdict === 'passed';
   const { icon, color, background } = VERDICT_STYLES[tracing.verdict];
-  useAutoPlay(isPassed ? character : '');
+  useAutoPlay(isPassed ? character : '', isPassed);
 
   return (
     <>

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { createServiceHook } from '../../context/PlatformContext';
 import { createClipPlayer } from '../../services/lessons/clipPlayer';
-import { getClips } from '../../services/lessons/clips';
+import { CHIME_CLIP, getClips } from '../../services/lessons/clips';
 import { createProgressService } from '../../services/lessons/progressService';
 
 export const useProgressService = createServiceHook(platform =>
@@ -21,15 +21,15 @@ export const useClipPlayer = createServiceHook(({ audio, lifecycle }) => {
 });
 
 /**
- * Plays the clips of `text` whenever it changes; an empty `text` plays nothing.
+ * Plays the clips of `text` whenever it changes; an empty `text` has none.
  * All playback stops when the component unmounts or its screen loses focus.
  */
-export function useAutoPlay(text: string): void {
+export function useAutoPlay(text: string, hasChime = false): void {
   const player = useClipPlayer();
   useFocusEffect(
     useCallback(() => {
-      player.playClips(getClips(text));
+      player.playClips([...(hasChime ? [CHIME_CLIP] : []), ...getClips(text)]);
       return player.stop;
-    }, [player, text]),
+    }, [player, text, hasChime]),
   );
 }

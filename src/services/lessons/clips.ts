@@ -5,9 +5,12 @@ import type { Exercise, PracticeWord, ScriptSymbol } from './courseSchema';
 export interface Clip {
   /** The file is `assets/audio/<name>.m4a`. */
   name: string;
-  /** What the clip says, in Ol Chiki. */
+  /** What the clip says, in Ol Chiki. Empty for the chime. */
   spokenText: string;
 }
+
+/** Two rising notes for a correct answer. */
+export const CHIME_CLIP: Clip = { name: 'chime', spokenText: '' };
 
 function getWordClip(word: PracticeWord): Clip {
   return { name: `word_${word.meaning.toLowerCase()}`, spokenText: word.text };
@@ -53,5 +56,9 @@ export function getPromptText(exercise: Exercise): string {
 /** Returns every clip that the course can play. */
 export function listClips(): Clip[] {
   const { symbols, words } = getCourse();
-  return [...symbols.flatMap(getSymbolClips), ...words.map(getWordClip)];
+  return [
+    CHIME_CLIP,
+    ...symbols.flatMap(getSymbolClips),
+    ...words.map(getWordClip),
+  ];
 }

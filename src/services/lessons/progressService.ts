@@ -12,7 +12,7 @@ import { getCourse } from './course';
 export const PASSING_SCORE = 70;
 export const MAX_SCORE = 100;
 
-const PROGRESS_KEY = 'lessonProgress';
+export const PROGRESS_KEY = 'lessonProgress';
 const FORMAT_VERSION = '1';
 
 export type LessonStatus = 'locked' | 'available' | 'completed';

@@ -1,19 +1,13 @@
+import { getMarkBaseLetter } from '../../engine/layout/layouts';
 import type { UiLanguage } from '../../engine/settings';
 import { CHARACTER_NAMES } from '../../language/characterNames';
-import { AHAD, MARKS, PHAARKAA } from '../../language/olChiki';
 import { romanize } from '../../language/transliteration/romanize';
-import { findSymbol } from './course';
+import { findSymbol, getWord } from './course';
+import type { Exercise } from './courseSchema';
 
 /** A bare mark looks like punctuation, so it is shown after a letter that takes it. */
-export function getBaseLetter(text: string): string {
-  if (text.length !== 1 || !MARKS.includes(text)) {
-    return '';
-  }
-  return text === PHAARKAA || text === AHAD ? 'ᱜ' : 'ᱟ';
-}
-
 export function getDisplayText(text: string): string {
-  return getBaseLetter(text) + text;
+  return (getMarkBaseLetter(text) ?? '') + text;
 }
 
 /** Returns the sound of a symbol or a word in Latin letters, or a digit's value. */
@@ -29,4 +23,15 @@ export function getName(text: string, language: UiLanguage): string {
     return name?.latin ?? romanize(text);
   }
   return name?.olChiki ?? findSymbol(text)?.spokenText ?? text;
+}
+
+/** Returns what a screen reader says for `option`, which may be shown as a picture. */
+export function getOptionLabel(
+  exercise: Exercise,
+  option: string,
+  language: UiLanguage,
+): string {
+  return exercise.variant === 'word'
+    ? getWord(option).meaning
+    : getName(option, language);
 }
