@@ -29,7 +29,7 @@ const UNCONFIRMED_PENALTY = 1;
 const PHRASE_PENALTY = 0.3;
 const QUALIFIER_PENALTY = 0.5;
 /** For "trees", an entry glossed "tree" competes with one glossed "trees" at this cost. */
-const BASE_FORM_PENALTY = 1.2;
+const BASE_FORM_PENALTY = 2;
 
 interface LocatedEntry extends TableEntry {
   offset: number;
@@ -109,17 +109,25 @@ function scoreWholeTerms(entries: LocatedEntry[]): ScoreTable {
       );
     }
   }
-  for (const key of table.keys()) {
-    // "-er" is left out: "mother" is not a form of "moth".
-    const baseForm =
-      /(s|ed|ing)$/.test(key) &&
-      getBaseForms(key).find(form => table.has(form));
-    table
-      .get(baseForm || '')
-      ?.forEach((score, offset) =>
+  return table;
+}
+
+/** Where "tree" has a better entry than "trees" has, adds the entries of "tree" to "trees". */
+function addBaseFormEntries(table: ScoreTable): ScoreTable {
+  table.forEach((scores, key) => {
+    // "mother" is no form of "moth", nor "seed" of "see", nor "hardly" of "hard".
+    const baseForms = /(er|eed|ly)$/.test(key) ? [] : getBaseForms(key);
+    const baseScores = baseForms.map(form => table.get(form)).find(Boolean);
+    if (
+      baseScores &&
+      Math.max(...baseScores.values()) - BASE_FORM_PENALTY >
+        Math.max(...scores.values())
+    ) {
+      baseScores.forEach((score, offset) =>
         addScore(table, key, offset, score - BASE_FORM_PENALTY),
       );
-  }
+    }
+  });
   return table;
 }
 
@@ -184,7 +192,9 @@ export function compileDictionary(tableEntries: TableEntry[]): DictionaryData {
         [entry.romanized, ...entry.variants.map(romanize)].map(getRomanKey),
       ),
     ),
-    english: formatPrefixIndex(createEnglishRecords(scoreWholeTerms(entries))),
+    english: formatPrefixIndex(
+      createEnglishRecords(addBaseFormEntries(scoreWholeTerms(entries))),
+    ),
     glossWords: formatIndex(createEnglishRecords(scoreGlossWords(entries))),
   };
 }

@@ -1,6 +1,6 @@
 /** What the Santali corpus says about spellings and phrases. */
 import type { Lexicon } from '../../src/language/lexicon';
-import type { Occurrence } from '../words/corpus';
+import { getWordScript, tokenize } from '../../src/language/tokenizer';
 import { loadLexicon } from '../words/loadLexicon';
 import { readSantaliSources } from '../words/santaliSources';
 import { addCount, MILLION, type Counts } from '../words/wordTables';
@@ -20,15 +20,18 @@ export interface CorpusStatistics {
   isAttested(text: string): boolean;
 }
 
-/** Returns the words and phrases of a sentence. A phrase spans no punctuation. */
-function listPhrases(occurrences: Occurrence[]): string[] {
+/** Returns the Ol Chiki words and phrases of a sentence. A phrase spans nothing else. */
+function listPhrases(text: string, lexicon: Lexicon): string[] {
   let openPhrases: string[] = [];
-  return occurrences.flatMap(({ word, previousWord }, index) => {
-    const isAdjacent = previousWord === occurrences[index - 1]?.word;
-    const continuedPhrases = isAdjacent
-      ? openPhrases.map(phrase => `${phrase} ${word}`)
+  return tokenize(text, lexicon).flatMap(token => {
+    const isSantaliWord =
+      token.kind === 'word' && getWordScript(token.text) === 'olchiki';
+    openPhrases = isSantaliWord
+      ? [
+          token.text,
+          ...openPhrases.map(phrase => `${phrase} ${token.text}`),
+        ].slice(0, MAX_PHRASE_WORD_COUNT)
       : [];
-    openPhrases = [word, ...continuedPhrases].slice(0, MAX_PHRASE_WORD_COUNT);
     return openPhrases;
   });
 }
@@ -39,11 +42,11 @@ export function readCorpusStatistics(dataDirectory: string): CorpusStatistics {
   const sentenceCounts: Counts = new Map();
   const wholeSentences = new Set<string>();
   let totalWeight = 0;
-  for (const { occurrences, weight } of readSantaliSources(dataDirectory)
+  for (const { text, occurrences, weight } of readSantaliSources(dataDirectory)
     .sentences) {
     totalWeight += weight * occurrences.length;
     wholeSentences.add(occurrences.map(({ word }) => word).join(' '));
-    for (const phrase of new Set(listPhrases(occurrences))) {
+    for (const phrase of new Set(listPhrases(text, lexicon))) {
       addCount(weights, phrase, weight);
       addCount(sentenceCounts, phrase, 1);
     }

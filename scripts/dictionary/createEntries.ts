@@ -2,6 +2,7 @@ import {
   SOURCE_NAMES,
   type SourceId,
 } from '../../src/services/dictionary/dictionaryEntry';
+import { listOlChikiStems } from '../../src/services/dictionary/stems';
 import type { CorpusStatistics } from './corpusStatistics';
 import type { Correction } from './corrections';
 import type { TableEntry } from './dictionaryTable';
@@ -10,6 +11,9 @@ import { mergeSenses } from './mergeSenses';
 import type { SourceRow } from './readSources';
 
 const SOURCE_IDS = [...Object.keys(SOURCE_NAMES), 'model'] as SourceId[];
+const MIN_STEM_FREQUENCY_RATIO = 2;
+/** These endings also form new words, as in ᱡᱚᱢᱟᱜ "food" from ᱡᱚᱢ "to eat". */
+const DERIVATIONAL_ENDING = /^[ᱭᱣ]?(ᱟᱹ?ᱱ|ᱟᱹ?ᱜ|ᱤᱡ|ᱜᱮ)$/;
 
 /** Nearly half of the GATITOS spellings occur in no text. They are typos or ad hoc loans. */
 function isEvidentTypo(
@@ -26,6 +30,40 @@ function isEvidentTypo(
   );
 }
 
+/** Returns whether `entry` looks like a more frequent headword with a grammatical ending. */
+function resemblesInflection(
+  entry: TableEntry,
+  frequencies: Map<string, number>,
+): boolean {
+  const word = entry.headword;
+  return listOlChikiStems(word).some(
+    stem =>
+      (frequencies.get(stem) ?? 0) >
+        MIN_STEM_FREQUENCY_RATIO * entry.frequency &&
+      !DERIVATIONAL_ENDING.test(word.slice(stem.length)),
+  );
+}
+
+/**
+ * GATITOS lists inflected forms, which the search finds by their stems. A word
+ * of Campbell's that is spelled like one owes its frequency to that form.
+ */
+function discountInflections(entries: TableEntry[]): TableEntry[] {
+  const frequencies = new Map(
+    entries.map(entry => [entry.headword, entry.frequency]),
+  );
+  return entries.flatMap(entry => {
+    const sources = entry.sourceIds.join();
+    if (
+      !['gatitos', 'campbell'].includes(sources) ||
+      !resemblesInflection(entry, frequencies)
+    ) {
+      return entry;
+    }
+    return sources === 'gatitos' ? [] : { ...entry, frequency: 0 };
+  });
+}
+
 /** Returns one entry for each word of `rows` and `corrections`, without examples. */
 export function createEntries(
   rows: SourceRow[],
@@ -39,7 +77,7 @@ export function createEntries(
   const correctionsByHeadword = new Map(
     corrections.map(correction => [correction.headword, correction]),
   );
-  return groups
+  const entries = groups
     .map(group => {
       const { headword } = group;
       const correction = correctionsByHeadword.get(headword);
@@ -71,4 +109,5 @@ export function createEntries(
       };
     })
     .filter(entry => entry.senses.length > 0);
+  return discountInflections(entries);
 }

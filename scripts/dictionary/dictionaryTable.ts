@@ -29,8 +29,6 @@ export interface WeightedTerm {
 export interface TableEntry
   extends Omit<DictionaryEntry, 'id' | 'romanized' | 'senses'> {
   senses: WeightedTerm[][];
-  /** Occurrences of the headword and its variants in a million running words. */
-  frequency: number;
 }
 
 export function splitList(cell: string): string[] {

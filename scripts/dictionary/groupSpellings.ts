@@ -12,8 +12,8 @@ import type { SourceRow } from './readSources';
 
 /** More frequent English words, such as "of", do not show that two glosses agree. */
 const MAX_CONTENT_WORD_FREQUENCY = 3000;
-/** A spelling without marks is a typo of one with marks that is this much more frequent. */
-const TYPO_FREQUENCY_RATIO = 3;
+/** Shorter variant keys are often shared by unrelated words. */
+const MIN_DISTINCTIVE_KEY_LENGTH = 4;
 
 export interface WordGroup {
   headword: string;
@@ -38,17 +38,12 @@ function sharesMeaning(group: WordGroup, row: SourceRow): boolean {
   return getMeaningKeys(row).some(key => meaningKeys.has(key));
 }
 
-/** GATITOS often omits marks, so its rows follow the usual spelling whatever they mean. */
-function isMarkTypo(
-  group: WordGroup,
-  row: SourceRow,
-  corpus: CorpusStatistics,
-): boolean {
+/** GATITOS spells loosely, so its rows join a similar word of a better source whatever they mean. */
+function isLooseSpelling(group: WordGroup, row: SourceRow): boolean {
   return (
     row.sourceId === 'gatitos' &&
-    createSearchKey(group.headword) === createSearchKey(row.spelling) &&
-    corpus.getFrequency(group.headword) >
-      TYPO_FREQUENCY_RATIO * corpus.getFrequency(row.spelling)
+    (getVariantKey(row.spelling).length >= MIN_DISTINCTIVE_KEY_LENGTH ||
+      createSearchKey(group.headword) === createSearchKey(row.spelling))
   );
 }
 
@@ -75,7 +70,7 @@ function groupSimilarRows(
       synonyms.find(group => group === homograph) ??
       synonyms[0] ??
       homograph ??
-      groups.find(group => isMarkTypo(group, row, corpus));
+      groups.find(group => isLooseSpelling(group, row));
     if (target) {
       target.rows.push(row);
     } else {

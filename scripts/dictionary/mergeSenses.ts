@@ -28,6 +28,8 @@ const MAX_TERM_COUNT = 4;
 
 interface Term {
   text: string;
+  /** True for "listen" in "to hear, listen". */
+  isInVerbSense: boolean;
   pos: DictionaryEntry['pos'];
   /** The weight from each dictionary that has the term. */
   support: Map<string, number>;
@@ -48,26 +50,38 @@ function getHeadKey(text: string): string {
   return getEnglishKey(text.split(' (')[0]);
 }
 
-/** Returns the term that `text` repeats, or adds one. A bare verb or an inflection repeats its base. */
-function findOrAddTerm(terms: Term[], text: string, mayBeVerb: boolean): Term {
+function createTerm(text: string, isInVerbSense: boolean): Term {
+  return {
+    text,
+    isInVerbSense,
+    pos: '',
+    support: new Map(),
+    sourceIds: new Set(),
+  };
+}
+
+/** Returns whether `text` marks the verb that `otherText` leaves bare, or lacks its qualifier. */
+function isPlainerWording(text: string, otherText: string): boolean {
+  return isVerbTerm(text) === isVerbTerm(otherText)
+    ? otherText.startsWith(`${text} (`)
+    : isVerbTerm(text);
+}
+
+/** Returns the term that `text` repeats. A bare word may repeat a verb, or a base form. */
+function findTerm(
+  terms: Term[],
+  text: string,
+  isBare: boolean,
+): Term | undefined {
   const key = getHeadKey(text);
-  const keys = mayBeVerb ? [key, ...getBaseForms(key)] : [key];
+  const keys = isBare ? [key, ...getBaseForms(key)] : [key];
   const candidates = keys.flatMap(form =>
-    terms.filter(
-      term =>
-        getHeadKey(term.text) === form &&
-        (!term.text.includes('(') || !text.includes('(') || term.text === text),
-    ),
+    terms.filter(term => getHeadKey(term.text) === form),
   );
-  const term =
-    candidates.find(
-      candidate => isVerbTerm(candidate.text) === isVerbTerm(text),
-    ) ?? (mayBeVerb ? candidates[0] : undefined);
-  if (term) {
-    return term;
-  }
-  terms.push({ text, pos: '', support: new Map(), sourceIds: new Set() });
-  return terms[terms.length - 1];
+  return (
+    candidates.find(term => isVerbTerm(term.text) === isVerbTerm(text)) ??
+    candidates.find(term => isBare || (term.isInVerbSense && isVerbTerm(text)))
+  );
 }
 
 /** Returns the senses of `row` as shared `terms`, and adds the row's support to them. */
@@ -78,11 +92,22 @@ function addRow(terms: Term[], row: SourceRow): Term[][] {
   let weight = SOURCE_WEIGHTS[row.sourceId];
   return row.senses.map(sense =>
     sense.terms.map(text => {
-      const term = findOrAddTerm(
+      const isInVerbSense = isVerbTerm(sense.terms[0]);
+      let term = findTerm(
         terms,
         text,
-        hasBareVerbs || isVerbTerm(sense.terms[0]),
+        hasBareVerbs || (isInVerbSense && !isVerbTerm(text)),
       );
+      if (!term) {
+        term = createTerm(text, isInVerbSense);
+        terms.push(term);
+      } else if (
+        !hasBareVerbs &&
+        !term.support.has('correction') &&
+        isPlainerWording(text, term.text)
+      ) {
+        term.text = text;
+      }
       term.support.set(
         dictionaryName,
         Math.max(weight, term.support.get(dictionaryName) ?? 0),
@@ -98,7 +123,8 @@ function addRow(terms: Term[], row: SourceRow): Term[][] {
 function addCorrection(terms: Term[], correction: Correction): Term[][] {
   return correction.senses.map((sense, index) =>
     sense.map(({ text, weight }) => {
-      const term = findOrAddTerm(terms, text, false);
+      const term = createTerm(text, false);
+      terms.push(term);
       term.support.set('correction', weight * POSITION_DECAY ** index);
       return term;
     }),

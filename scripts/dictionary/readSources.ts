@@ -80,6 +80,7 @@ const EMOJI_DESCRIPTION =
   /:|\b(face|hands?|with|button|pointing|person|speech)\b/;
 /** A word starts with a full letter and has a vowel. */
 const WELL_FORMED_WORD = /^(?=.*[ᱚᱟᱤᱩᱮᱳ])[ᱚ-ᱶ][ᱚ-ᱽ]*$/;
+const PLURAL_FORM = /^.{3,}(ᱠᱚ|ᱠᱤᱱ)$/;
 const MISPLACED_MARK = /[^ᱚᱟᱤᱩᱮᱳᱸ]ᱹ|[ᱤᱩᱳ]ᱹ/;
 
 /** Returns the lowercase English names of foreign languages and scripts. */
@@ -149,6 +150,10 @@ export function readSources(
         .map(sense => ({ ...sense, pos: statedPos ?? sense.pos }));
       return spellings
         .filter(spelling => senses.length > 0 && isWellFormed(spelling))
+        .filter(
+          spelling =>
+            file.sourceId !== 'gatitos' || !PLURAL_FORM.test(spelling),
+        )
         .map(spelling => ({
           sourceId: file.sourceId,
           spelling,

@@ -1,5 +1,8 @@
 /** Chooses each entry's example among the phrases that recur in the corpus. */
-import { createDictionary } from '../../src/services/dictionary/dictionary';
+import {
+  createDictionary,
+  type GlossedWord,
+} from '../../src/services/dictionary/dictionary';
 import { compileDictionary } from './compileDictionary';
 import type { CorpusStatistics } from './corpusStatistics';
 import type { TableEntry } from './dictionaryTable';
@@ -8,17 +11,21 @@ import type { TableEntry } from './dictionaryTable';
 const ENCLITIC_POS = ['postposition', 'particle', 'suffix', 'conjunction'];
 /** A term of this weight has a modern source, or two sources. */
 const MIN_RELIABLE_WEIGHT = 3;
-const MAX_GLOSS_LENGTH = 40;
+const MAX_GLOSS_LENGTH = 30;
+const MIN_RARE_STEM_LENGTH = 4;
+const PREPOSED_WORD = /^(ᱵᱟ(ᱝ|ᱹᱧ|ᱢ|ᱭ|ᱠᱚ)|ᱟᱞᱚᱢ|ᱟᱹᱰᱤ|ᱢᱤᱫ(ᱴᱟᱹ?ᱝ)?|ᱫᱚ)$/;
+const FINITE_VERB = /(ᱼᱟ|ᱠᱟᱱᱟ|ᱮᱱᱟ|ᱮᱫᱟ|ᱟᱠᱟᱫᱟ|ᱜᱮᱭᱟ)[ᱭᱢ]?$/;
 
 /** Scores are natural logarithms, added to the phrase's frequency and cohesion. */
 const COHESION_EXPONENT = 0.35;
 const THREE_WORD_BONUS = 1;
 const CONTENT_WORD_BONUS = 2.5;
+const FRAGMENT_PENALTY = 8;
+const VARIANT_PENALTY = 20;
 const INFLECTION_PENALTY = 1.5;
 const UNRELIABLE_GLOSS_PENALTY = 4;
 
-interface PhraseWord {
-  text: string;
+interface PhraseWord extends GlossedWord {
   entry: TableEntry;
 }
 
@@ -30,10 +37,18 @@ function isContentWord({ entry }: PhraseWord): boolean {
   return !ENCLITIC_POS.includes(entry.pos);
 }
 
+function isSpelledOut({ text, entry }: PhraseWord): boolean {
+  return text === entry.headword || entry.variants.includes(text);
+}
+
+/** Santali puts the verb last, and negatives, pronouns and conjunctions before what they belong to. */
 function isSelfContained(words: PhraseWord[]): boolean {
+  const lastWord = words[words.length - 1];
   return (
     isContentWord(words[0]) &&
-    words[words.length - 1].entry.pos !== 'conjunction'
+    !['conjunction', 'pronoun'].includes(lastWord.entry.pos) &&
+    !PREPOSED_WORD.test(lastWord.text) &&
+    !words.slice(0, -1).some(word => FINITE_VERB.test(word.text))
   );
 }
 
@@ -54,23 +69,54 @@ function getCohesion(words: PhraseWord[], corpus: CorpusStatistics): number {
 /** Scores `words` as an example of `target`: common, cohesive, and glossed with confidence. */
 function scorePhrase(
   words: PhraseWord[],
-  target: PhraseWord,
+  target: TableEntry,
   corpus: CorpusStatistics,
 ): number {
-  const otherWords = words.filter(word => word.entry !== target.entry);
-  const inflectedWords = words.filter(
-    ({ text, entry }) =>
-      text !== entry.headword && !entry.variants.includes(text),
+  const phrase = words.map(word => word.text).join(' ');
+  const targetWords = target.headword.split(' ');
+  const otherWords = words.filter(
+    word => word.entry !== target && !targetWords.includes(word.text),
   );
+  if (otherWords.length === 0) {
+    return -Infinity;
+  }
+  const inflectedWords = words.filter(word => !isSpelledOut(word));
   return (
-    Math.log(corpus.getFrequency(words.map(word => word.text).join(' '))) +
+    Math.log(corpus.getFrequency(phrase)) +
     COHESION_EXPONENT * getCohesion(words, corpus) +
     (words.length >= 3 ? THREE_WORD_BONUS : 0) +
     (otherWords.some(isContentWord) ? CONTENT_WORD_BONUS : 0) -
+    (isSelfContained(words) ? 0 : FRAGMENT_PENALTY) -
+    (phrase.includes(target.headword) ? 0 : VARIANT_PENALTY) -
     INFLECTION_PENALTY * inflectedWords.length -
     UNRELIABLE_GLOSS_PENALTY *
-      otherWords.filter(word => !isReliable(word.entry)).length
+      otherWords.filter(
+        word => !isReliable(word.entry) || word.gloss.length > MAX_GLOSS_LENGTH,
+      ).length
   );
+}
+
+/** Returns the entries whose headword `words` spell: alone, with an ending, or as several words. */
+function listTargets(
+  words: PhraseWord[],
+  entriesById: Map<string, TableEntry>,
+): TableEntry[] {
+  return words.flatMap((word, index) => {
+    const { text, entry } = word;
+    const laterWords = words.slice(index + 1).map(later => later.text);
+    const compounds = laterWords.flatMap(
+      (_, count) =>
+        entriesById.get([text, ...laterWords.slice(0, count + 1)].join(' ')) ??
+        [],
+    );
+    // A short, rare headword is more often the chance start of another word than its stem.
+    const isPlausibleStem =
+      text.startsWith(entry.headword) &&
+      (isReliable(entry) || entry.headword.length >= MIN_RARE_STEM_LENGTH);
+    return isSpelledOut(word) || isPlausibleStem
+      ? [entry, ...compounds]
+      : compounds;
+  });
 }
 
 export function addExamples(
@@ -83,21 +129,14 @@ export function addExamples(
   for (const phrase of corpus.recurringPhrases) {
     const words = dictionary
       .glossPhrase(phrase)
-      .filter(({ gloss }) => gloss.length <= MAX_GLOSS_LENGTH)
-      .map(({ text, entryId }) => ({ text, entry: entriesById.get(entryId)! }));
-    if (words.length < phrase.split(' ').length || !isSelfContained(words)) {
-      continue;
-    }
-    for (const word of words) {
-      const score = scorePhrase(words, word, corpus);
-      const showsHeadword =
-        word.text.startsWith(word.entry.headword) &&
-        words.some(other => other.entry !== word.entry);
-      if (
-        showsHeadword &&
-        score > (examples.get(word.entry)?.score ?? -Infinity)
-      ) {
-        examples.set(word.entry, { phrase, score });
+      .map(word => ({ ...word, entry: entriesById.get(word.entryId)! }));
+    const isFullyGlossed = words.length === phrase.split(' ').length;
+    for (const target of isFullyGlossed
+      ? listTargets(words, entriesById)
+      : []) {
+      const score = scorePhrase(words, target, corpus);
+      if (score > (examples.get(target)?.score ?? -Infinity)) {
+        examples.set(target, { phrase, score });
       }
     }
   }

@@ -40,6 +40,8 @@ export interface DictionaryEntry {
   sourceIds: SourceId[];
   /** False if the headword was converted from Latin and no Ol Chiki text has it. */
   isSpellingConfirmed: boolean;
+  /** Uses of the headword and its variants in a million running words. */
+  frequency: number;
 }
 
 /** Returns the line of `entry` in `DictionaryData.entries`. */
@@ -53,14 +55,24 @@ export function formatEntry(entry: Omit<DictionaryEntry, 'id'>): string {
     entry.variants.join('|'),
     entry.sourceIds.join('|'),
     entry.isSpellingConfirmed ? '' : '?',
+    entry.frequency,
   ];
   return `${fields.join('\t')}\n`;
 }
 
 /** Parses the line that starts at `offset`. */
 export function readEntry(entries: string, offset: number): DictionaryEntry {
-  const [headword, romanized, pos, senses, example, variants, sources, flag] =
-    entries.slice(offset, entries.indexOf('\n', offset)).split('\t');
+  const [
+    headword,
+    romanized,
+    pos,
+    senses,
+    example,
+    variants,
+    sources,
+    flag,
+    frequency,
+  ] = entries.slice(offset, entries.indexOf('\n', offset)).split('\t');
   return {
     id: headword,
     headword,
@@ -71,5 +83,6 @@ export function readEntry(entries: string, offset: number): DictionaryEntry {
     variants: variants === '' ? [] : variants.split('|'),
     sourceIds: sources.split('|') as SourceId[],
     isSpellingConfirmed: flag === '',
+    frequency: Number(frequency),
   };
 }

@@ -13,7 +13,7 @@ const IRREGULAR_GROUPS =
   'get got gotten,give gave given,go goes going gone went,good better best,' +
   'goose geese,grow grew grown,hang hung,have had has,hear heard,' +
   'hide hid hidden,hold held,keep kept,know knew known,lead led,learn learnt,' +
-  'lend lent,lie lying,lose lost,louse lice,make made,man men,mean meant,' +
+  'leaf leaves,lend lent,lie lying,lose lost,louse lice,make made,man men,mean meant,' +
   'meet met,mouse mice,ox oxen,pay paid,ride rode ridden,ring rang,' +
   'rise risen,run ran,say said,see saw seen,seek sought,sell sold,send sent,' +
   'shake shook shaken,shoot shot,show shown,sing sang sung,sink sank sunk,' +

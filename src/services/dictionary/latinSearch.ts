@@ -1,6 +1,6 @@
 /** Searches Latin text, which may be English or romanized Santali. Results are entry offsets. */
 import type { DictionaryData } from './dictionaryData';
-import { readEntry } from './dictionaryEntry';
+import { readEntry, type DictionaryEntry } from './dictionaryEntry';
 import { getBaseForms } from './englishForms';
 import {
   getEnglishKey,
@@ -13,14 +13,15 @@ import { listRomanStems, scoreStem } from './stems';
 
 /** A query that is a word of both languages is read as Santali only if that word is this much more frequent. */
 const ENGLISH_PREFERENCE = 4;
-/** How much less likely a query is to mean a word that it spells loosely or inflects. */
-const INEXACT_MATCH_DIVISOR = 20;
+/** An inflected English word is taken to be this much rarer than its base form. */
+const INFLECTION_DIVISOR = 4;
+/** The less likely language loses its second place when it is this much rarer. */
+const NEGLIGIBLE_RATIO = 20;
+/** For each result of `getRomanDistance`, how much less likely the query means that word. */
+const DISTANCE_DIVISORS = [1e-6, 1, 50];
+const LOOSE_DISTANCE = 2;
 /** The roman key is loose, so only a common word is accepted as a stem. Per million words. */
 const MIN_ROMAN_STEM_FREQUENCY = 20;
-
-function discountRecord(record: IndexRecord): IndexRecord {
-  return { ...record, frequency: record.frequency / INEXACT_MATCH_DIVISOR };
-}
 
 function findEnglishRecord(index: string, key: string): IndexRecord | null {
   const record = findRecord(index, key);
@@ -30,13 +31,26 @@ function findEnglishRecord(index: string, key: string): IndexRecord | null {
   for (const baseForm of getBaseForms(key)) {
     const baseRecord = findRecord(index, baseForm);
     if (baseRecord) {
-      return discountRecord(baseRecord);
+      return {
+        ...baseRecord,
+        frequency: baseRecord.frequency / INFLECTION_DIVISOR,
+      };
     }
   }
   return null;
 }
 
-/** Entries whose romanization has the query's diacritics come first, then those with its letters. */
+/** Lower is closer: the same diacritics, then the same letters, then only the same key. */
+function getRomanDistance(entry: DictionaryEntry, text: string): number {
+  const plainText = removeDiacritics(text);
+  const typedText = text.toLowerCase().normalize('NFC').replace(/['ʼ]/g, '’');
+  if (typedText !== plainText && entry.romanized === typedText) {
+    return 0;
+  }
+  return removeDiacritics(entry.romanized) === plainText ? 1 : LOOSE_DISTANCE;
+}
+
+/** The frequency of the result is 0 if its first entry has other letters than `text`. */
 function findRomanRecord(
   data: DictionaryData,
   text: string,
@@ -45,30 +59,19 @@ function findRomanRecord(
   if (!record) {
     return null;
   }
-  const plainText = removeDiacritics(text);
-  const typedText = text.toLowerCase().normalize('NFC').replace(/['ʼ]/g, '’');
   const matches = record.entryOffsets
     .map(offset => {
-      const { romanized, isSpellingConfirmed } = readEntry(
-        data.entries,
-        offset,
-      );
-      const hasSameLetters = removeDiacritics(romanized) === plainText;
-      const hasSameDiacritics =
-        typedText !== plainText && romanized === typedText;
-      const score =
-        2 * Number(hasSameDiacritics) +
-        Number(hasSameLetters && isSpellingConfirmed);
-      return { offset, score };
+      const entry = readEntry(data.entries, offset);
+      const distance = getRomanDistance(entry, text);
+      const likelihood = (1 + entry.frequency) / DISTANCE_DIVISORS[distance];
+      return { offset, distance, likelihood };
     })
-    .sort((a, b) => b.score - a.score || a.offset - b.offset);
-  const entryOffsets = matches.map(match => match.offset);
-  // The record's frequency is that of its first entry.
-  const isFrequentWord =
-    matches[0].score > 0 && entryOffsets[0] === record.entryOffsets[0];
+    .sort((a, b) => b.likelihood - a.likelihood || a.offset - b.offset);
   return {
-    ...(isFrequentWord ? record : discountRecord(record)),
-    entryOffsets,
+    key: record.key,
+    frequency:
+      matches[0].distance === LOOSE_DISTANCE ? 0 : matches[0].likelihood,
+    entryOffsets: matches.map(match => match.offset),
   };
 }
 
@@ -96,7 +99,7 @@ function mergeLanguages(
   const isEnglish = english.frequency * ENGLISH_PREFERENCE >= roman.frequency;
   const [first, second] = isEnglish ? [english, roman] : [roman, english];
   const isSecondNegligible =
-    first.frequency > second.frequency * INEXACT_MATCH_DIVISOR;
+    first.frequency >= second.frequency * NEGLIGIBLE_RATIO;
   return isSecondNegligible
     ? [...first.entryOffsets, ...second.entryOffsets]
     : [

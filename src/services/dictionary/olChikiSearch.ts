@@ -72,14 +72,18 @@ function findStem(data: DictionaryData, word: string): StemMatch | null {
   return matches.sort((a, b) => b.score - a.score)[0] ?? null;
 }
 
-/** Returns the one entry that `word` leads to, directly or by its stem, or none. */
+/** Returns the one entry that `word` leads to, directly or by its stem, or none. An entry that is not in use yields to a stem. */
 export function findWord(data: DictionaryData, word: string): number[] {
-  const { exact, similar } = findSpellings(data, word);
-  if (exact.length > 0) {
+  const { exact, similar, frequency } = findSpellings(data, word);
+  if (exact.length > 0 && frequency > 0) {
     return exact.slice(0, 1);
   }
   const stem = findStem(data, word);
-  const offsets = stem ? [...similar, stem.offset] : similar;
+  const offsets = [
+    ...exact.slice(0, 1),
+    ...similar,
+    ...(stem ? [stem.offset] : []),
+  ];
   return offsets.length > 0 ? [Math.min(...offsets)] : [];
 }
 
@@ -98,7 +102,6 @@ export function searchOlChiki(data: DictionaryData, query: string): number[] {
   const leadingMatches = inexactMatches.filter(
     offset =>
       offset < completions[0] &&
-      exact.length === 0 &&
       (offset !== stem?.offset ||
         stem.endingLength >= MIN_EVIDENT_ENDING_LENGTH),
   );
