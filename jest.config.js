@@ -16,7 +16,10 @@ module.exports = {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/setUpScreens.ts',
+      ],
       transformIgnorePatterns: [
         'node_modules/(?!(@react-native|@react-navigation|react-native|twrnc))',
       ],

@@ -22,6 +22,13 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring around a text field or a dialog. */
+input,
+textarea,
+div:focus-visible {
+  outline: none;
+}
+
 .phone {
   display: flex;
   flex-direction: column;

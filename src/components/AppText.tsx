@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { hasOlChiki } from '../language/olChiki';
+import { preventBreakBeforeMucaad } from '../localization/lineBreaks';
 import type { ColorName } from '../styles/tokens';
 import { getFontStyle } from '../styles/typography';
 
@@ -47,7 +48,9 @@ export function AppText({
       {...textProps}
       style={[sizeAndColor, getFontStyle(isOlChiki, isBold), style]}
     >
-      {children}
+      {Children.map(children, child =>
+        typeof child === 'string' ? preventBreakBeforeMucaad(child) : child,
+      )}
     </Text>
   );
 }

@@ -7,7 +7,6 @@ import { getFontStyle } from '../styles/typography';
 const INPUT_STYLE = {
   ...getFontStyle(true, false),
   fontSize: 18,
-  outlineWidth: 0,
 };
 
 /** A themed text field in the bundled font, which also covers Latin. */

@@ -34,7 +34,7 @@ export const commonStrings = defineStrings({
     appName: 'ᱥᱟᱱᱛᱟᱲᱤ ᱠᱤᱵᱚᱰ',
     tabs: {
       Home: 'ᱚᱲᱟᱜ',
-      Dictionary: 'ᱟᱹᱲᱟᱹ ᱢᱩᱨᱟᱹᱭ',
+      Dictionary: 'ᱥᱟᱵᱟᱫ',
       Notepad: 'ᱠᱷᱟᱛᱟ',
       Learn: 'ᱥᱮᱪᱮᱫ',
       Settings: 'ᱥᱟᱡᱟᱣ',

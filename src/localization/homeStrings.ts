@@ -13,7 +13,7 @@ export const homeStrings = defineStrings({
     enableButton: 'Enable in system settings',
     enableHint: {
       android:
-        'Switch on Santali Keyboard. Android shows the same warning for every keyboard.',
+        'Android warns about every keyboard. This one sends nothing you type.',
       ios: 'Tap Keyboards, then switch on Santali Keyboard.',
     },
     selectTitle: 'Switch to it',
@@ -38,7 +38,7 @@ export const homeStrings = defineStrings({
     enableButton: 'ᱯᱷᱚᱱ ᱥᱟᱡᱟᱣ ᱨᱮ ᱪᱟᱹᱞᱩᱭ ᱢᱮ',
     enableHint: {
       android:
-        'Santali Keyboard ᱪᱟᱹᱞᱩᱭ ᱢᱮ ᱾ Android ᱫᱚ ᱡᱚᱛᱚ ᱠᱤᱵᱚᱰ ᱞᱟᱹᱜᱤᱫ ᱮ ᱦᱩᱥᱤᱭᱟᱹᱨᱟ ᱾',
+        'Android ᱫᱚ ᱡᱚᱛᱚ ᱠᱤᱵᱚᱰ ᱞᱟᱹᱜᱤᱫ ᱦᱩᱥᱤᱭᱟᱹᱨ ᱮᱢᱟᱭ ᱾ ᱱᱚᱶᱟ ᱫᱚ ᱟᱢᱟᱜ ᱚᱞ ᱵᱟᱭ ᱠᱩᱞᱟ ᱾',
       ios: 'Keyboards ᱚᱛᱟᱭ ᱢᱮ, ᱟᱨ Santali Keyboard ᱪᱟᱹᱞᱩᱭ ᱢᱮ ᱾',
     },
     selectTitle: 'ᱵᱟᱪᱷᱟᱣ ᱢᱮ',

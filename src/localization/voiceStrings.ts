@@ -24,7 +24,7 @@ export const voiceStrings = defineStrings({
       noRecognizer: 'This phone has no speech service. You can still type.',
       unsupportedLanguage:
         'This phone can’t recognise that language. Choose another one.',
-      failed: 'Couldn’t transcribe — try again',
+      failed: "Couldn't transcribe — try again",
     },
     handoff:
       'Speak in the Santali Keyboard app, then come back. If it didn’t open, open it and tap Voice typing.',
@@ -32,7 +32,7 @@ export const voiceStrings = defineStrings({
     returnToKeyboard:
       'Go back to where you were typing and tap Insert. Your words wait there for 5 minutes.',
     actions: {
-      start: 'Speak again',
+      start: 'Try again',
       stop: 'Stop',
       cancel: 'Cancel',
       acceptNotice: 'Continue',
@@ -73,12 +73,12 @@ export const voiceStrings = defineStrings({
     returnToKeyboard:
       'ᱚᱞ ᱡᱟᱭᱜᱟ ᱛᱮ ᱨᱩᱣᱟᱹᱲ ᱠᱟᱛᱮ “ᱟᱫᱮᱨ ᱢᱮ” ᱚᱛᱟᱭ ᱢᱮ ᱾ ᱟᱢᱟᱜ ᱠᱟᱛᱷᱟ ᱕ ᱴᱤᱯᱤᱡ ᱛᱟᱦᱮᱸᱱᱟ ᱾',
     actions: {
-      start: 'ᱫᱩᱦᱲᱟᱹ ᱨᱚᱲ ᱢᱮ',
+      start: 'ᱟᱨᱦᱚᱸ ᱨᱚᱲ',
       stop: 'ᱛᱤᱸᱜᱩ',
       cancel: 'ᱵᱟᱹᱰᱨᱟᱹ',
       acceptNotice: 'ᱞᱮᱛᱟᱲ',
       requestPermission: 'ᱦᱮᱥᱟᱨᱤᱭᱟᱹ',
-      openSettings: 'ᱥᱟᱡᱟᱣ ᱡᱷᱤᱡᱽ ᱢᱮ',
+      openSettings: 'ᱥᱟᱡᱟᱣ ᱠᱚ',
       insert: 'ᱟᱫᱮᱨ ᱢᱮ',
       openApp: 'ᱮᱯ ᱡᱷᱤᱡᱽ ᱢᱮ',
     },

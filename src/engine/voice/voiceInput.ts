@@ -19,6 +19,7 @@ import {
   describeHandoff,
   describeTranscriptOffer,
   describeVoiceState,
+  isWrittenInOlChiki,
   type VoiceActionName,
   type VoiceView,
 } from './voiceView';
@@ -77,11 +78,18 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
       : getSettings().voiceLanguage;
   }
 
+  function selectLanguage(language: VoiceLanguage, timeMs: number): void {
+    getPreferences().update({
+      voiceLanguage: language,
+      voiceLanguageChangedAtMs: timeMs,
+    });
+  }
+
   function convertTranscript(text: string, language: VoiceLanguage): string {
-    const shouldTransliterate =
-      language === 'sat' || getSettings().transliterateVoice;
     return (
-      shouldTransliterate ? options.transliterate(text, language) : text
+      isWrittenInOlChiki(language, getSettings())
+        ? options.transliterate(text, language)
+        : text
     ).normalize('NFC');
   }
 
@@ -112,6 +120,8 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
       transcript.id !== getPreferences().values.usedTranscriptId
     ) {
       offeredTranscript = transcript;
+      // The dictation screen's chip counts as the panel's last choice.
+      selectLanguage(transcript.language, timeMs);
     } else {
       output.emit({ type: 'deleteTranscript' });
     }
@@ -138,10 +148,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
   function performAction(action: VoiceAction, timeMs: number): void {
     switch (action.name) {
       case 'selectLanguage':
-        getPreferences().update({
-          voiceLanguage: action.language,
-          voiceLanguageChangedAtMs: timeMs,
-        });
+        selectLanguage(action.language, timeMs);
         return options.getPlatform() === 'ios' ? undefined : open();
       case 'start':
       case 'openApp':

@@ -1,3 +1,4 @@
+import { preventBreakBeforeMucaad } from '../../localization/lineBreaks';
 import { drawIcon, drawRectangle, drawText } from '../drawing/displayItems';
 import { createFrame, insetFrame } from '../drawing/frames';
 import type { Palette } from '../drawing/palette';
@@ -21,7 +22,8 @@ const CONTROL_ROW_SHARE = 0.33;
 const ICON_SIZE = 28;
 const ICON_ROW_HEIGHT_DP = 40;
 const LINE_HEIGHT_RATIO = 1.4;
-/** A shorter text area leaves out the icon and shows one line of transcript. */
+const MAX_AVERAGE_ADVANCE_EM = 0.6;
+/** A shorter text area leaves out the icon and shrinks the transcript. */
 const MIN_FULL_TEXT_HEIGHT_DP = 104;
 const LISTENING_RING_ALPHA = '2E';
 
@@ -36,6 +38,11 @@ function splitFrame(
   ];
 }
 
+/** Returns the lines that `text` is expected to need. The engine cannot measure text. */
+function estimateLineCount(text: string, size: number, width: number): number {
+  return Math.ceil((text.length * size * MAX_AVERAGE_ADVANCE_EM) / width);
+}
+
 function drawParagraph(
   text: string,
   frame: Frame,
@@ -44,43 +51,60 @@ function drawParagraph(
 ): DisplayItem {
   const maxLineCount = Math.max(
     1,
-    Math.floor(frame.height / (size * LINE_HEIGHT_RATIO)),
+    Math.round(frame.height / (size * LINE_HEIGHT_RATIO)),
   );
-  return drawText(text, frame, { size, color, maxLineCount });
+  return drawText(preventBreakBeforeMucaad(text), frame, {
+    size,
+    color,
+    maxLineCount,
+  });
 }
 
+/** Centres the transcript or the icon, with the message below it, as one group. */
 function drawStatus(
   { icon, transcript, message }: VoiceView,
   area: Frame,
   palette: Palette,
 ): DisplayItem[] {
   const isTall = area.height >= MIN_FULL_TEXT_HEIGHT_DP;
+  const transcriptSize = isTall ? 20 : 16;
+  const messageSize = transcript === '' ? 15 : 13;
+  const getHeight = (text: string, size: number): number =>
+    estimateLineCount(text, size, area.width) * size * LINE_HEIGHT_RATIO;
+  const messageHeight = Math.min(getHeight(message, messageSize), area.height);
+  const hasIcon = icon !== null && isTall && transcript === '';
+  const topHeight = Math.min(
+    hasIcon ? ICON_ROW_HEIGHT_DP : getHeight(transcript, transcriptSize),
+    area.height - messageHeight,
+  );
+  const group = insetFrame(
+    area,
+    0,
+    (area.height - topHeight - messageHeight) / 2,
+  );
+  const [topFrame, messageFrame] = splitFrame(group, topHeight);
+
   if (transcript !== '') {
-    const [transcriptFrame, messageFrame] = splitFrame(
-      area,
-      area.height * 0.66,
-    );
     return [
-      drawParagraph(
-        transcript,
-        transcriptFrame,
-        isTall ? 20 : 16,
-        palette.text,
-      ),
-      drawParagraph(message, messageFrame, 13, palette.secondaryText),
+      drawParagraph(transcript, topFrame, transcriptSize, palette.text),
+      drawParagraph(message, messageFrame, messageSize, palette.secondaryText),
     ];
   }
-  if (icon === null || !isTall) {
-    return [drawParagraph(message, area, 15, palette.text)];
-  }
-  const [iconFrame, messageFrame] = splitFrame(area, ICON_ROW_HEIGHT_DP);
-  return [
-    drawIcon(icon, iconFrame, {
-      size: ICON_SIZE,
-      color: palette.secondaryText,
-    }),
-    drawParagraph(message, messageFrame, 15, palette.text),
-  ];
+  const messageItem = drawParagraph(
+    message,
+    messageFrame,
+    messageSize,
+    palette.text,
+  );
+  return hasIcon
+    ? [
+        drawIcon(icon, topFrame, {
+          size: ICON_SIZE,
+          color: palette.secondaryText,
+        }),
+        messageItem,
+      ]
+    : [messageItem];
 }
 
 /** The listening indicator: two translucent rings around the stop button. */

@@ -1,4 +1,5 @@
 import type { VoiceStrings } from '../../localization/voiceStrings';
+import type { Settings, VoiceLanguage } from '../settings';
 import type { VoiceState } from './voiceSession';
 
 export type VoiceActionName = keyof VoiceStrings['actions'];
@@ -17,6 +18,13 @@ export interface VoiceView {
   message: string;
   /** The main action comes first. Cancel is always offered, and is not listed. */
   actions: VoiceActionName[];
+}
+
+export function isWrittenInOlChiki(
+  language: VoiceLanguage,
+  settings: Settings,
+): boolean {
+  return language === 'sat' || settings.transliterateVoice;
 }
 
 function createView(

@@ -4,26 +4,18 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStrings } from '../../context/LocalizationContext';
 import { createServiceHook } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
-import {
-  describeVoiceState,
-  type VoiceView,
-} from '../../engine/voice/voiceView';
 import { useObservable } from '../../hooks/useObservable';
-import { commonStrings } from '../../localization/commonStrings';
 import { voiceStrings } from '../../localization/voiceStrings';
 import type { RootScreenProps } from '../../navigation/routes';
-import {
-  createDictationController,
-  type DictationState,
-} from '../../services/voice/dictationController';
+import { createDictationController } from '../../services/voice/dictationController';
 import { LanguageChips } from './LanguageChips';
+import { useDictationView } from './useDictationView';
 
 const useDictationController = createServiceHook(platform => {
   if (!platform.dictation) {
@@ -31,30 +23,6 @@ const useDictationController = createServiceHook(platform => {
   }
   return createDictationController(platform.dictation, platform);
 });
-
-function useDictationView(
-  state: DictationState,
-): Omit<VoiceView, 'icon'> & { icon: IconName | null } {
-  const strings = useStrings(voiceStrings);
-  const { saveFailed } = useStrings(commonStrings);
-  if (!state.result) {
-    return describeVoiceState(state, strings);
-  }
-  const transcript = state.result.text;
-  return state.result.isWritten
-    ? {
-        icon: 'checkmark',
-        transcript,
-        message: strings.returnToKeyboard,
-        actions: ['start'],
-      }
-    : {
-        icon: 'alert-circle-outline',
-        transcript,
-        message: saveFailed,
-        actions: ['insert', 'start'],
-      };
-}
 
 /** Records for the iOS keyboard, which has no microphone. */
 export function DictationScreen({

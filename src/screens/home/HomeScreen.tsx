@@ -58,7 +58,7 @@ export function HomeScreen(): ReactElement {
             aria-label={strings.testFieldTitle}
             placeholder={strings.testFieldPlaceholder}
             textAlignVertical="top"
-            style={tw`h-19 px-4 py-3 rounded-tile bg-surfaceMuted`}
+            style={tw`min-h-13 max-h-28 px-4 py-3 rounded-tile bg-surfaceMuted`}
           />
           <DictationButton />
         </Card>

@@ -1,0 +1,60 @@
+import { getKey, holdKey, tapKey } from '../../dev/browser/phoneActions';
+import { setUpPhone } from './phoneFixture';
+
+const startPhone = setUpPhone();
+
+async function focusTestField(options = {}) {
+  const page = await startPhone(options);
+  const field = page.getByRole('textbox', { name: 'Try it here' });
+  await field.click();
+  return { page, field };
+}
+
+function getButton(page, name) {
+  return page
+    .getByTestId('keyboard')
+    .getByRole('button', { name, exact: true });
+}
+
+async function tapKeys(page, characters) {
+  for (const character of characters) {
+    await tapKey(getKey(page, `key:${character}`));
+  }
+}
+
+test('a suggestion completes a Santali word, and the globe switches to English', async () => {
+  const { page, field } = await focusTestField();
+
+  await tapKeys(page, 'ᱡᱚᱦ');
+  await tapKey(getButton(page, 'ᱡᱚᱦᱟᱨ'));
+  await tapKey(getKey(page, 'globe'));
+  await tapKeys(page, 'friend');
+
+  expect(await field.inputValue()).toBe('ᱡᱚᱦᱟᱨ friend');
+});
+
+test('a long press on a letter types it with a mark', async () => {
+  const { page, field } = await focusTestField();
+
+  await holdKey(getKey(page, 'key:ᱟ'));
+  await page
+    .getByTestId(/^key:popup/)
+    .first()
+    .waitFor();
+  await page.mouse.up();
+
+  expect(await field.inputValue()).toBe('ᱟᱹ');
+});
+
+test('dictation inserts the recognized text', async () => {
+  const { page, field } = await focusTestField({
+    settings: { voiceLanguage: 'en' },
+  });
+
+  await tapKey(getKey(page, 'mic'));
+  await tapKey(getButton(page, 'Continue'));
+  await tapKey(getButton(page, 'Stop'));
+  await getKey(page, 'space').waitFor();
+
+  expect(await field.inputValue()).toBe('I am learning Ol Chiki');
+});
