@@ -57,7 +57,7 @@ export interface KeyboardDriver extends TouchActions {
   recordCommands(run: () => void): EngineCommand[];
 }
 
-const DEFAULT_ENVIRONMENT: Environment = {
+export const DEFAULT_ENVIRONMENT: Environment = {
   platform: 'android',
   width: 360,
   screenWidth: 360,

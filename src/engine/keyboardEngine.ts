@@ -151,15 +151,13 @@ function handleTextReport(
   if (state.field.kind === 'terminal') {
     return;
   }
-  const isExternalEdit =
-    event.type === 'textContext'
-      ? mirror.handleTextContext(event.context, timeMs)
-      : mirror.handleSelectionChange(
-          event.selectionStart,
-          event.selectionEnd,
-          timeMs,
-        );
-  if (isExternalEdit) {
+  if (event.type === 'selectionChange') {
+    mirror.handleSelectionChange(
+      event.selectionStart,
+      event.selectionEnd,
+      timeMs,
+    );
+  } else if (mirror.handleTextContext(event.context, timeMs)) {
     handleExternalEdit(state);
   }
 }

@@ -106,11 +106,11 @@ function showRoute(actions: TouchActions, text: string): KeyRoute | null {
   const currentLanguage = readLanguage(actions);
   const otherLanguage = hasOlChiki(text) ? 'olchiki' : 'english';
   for (const language of [currentLanguage, otherLanguage] as const) {
-    // Email and URL fields replace the comma and ᱾, so a route avoids the bottom row.
+    // Email and URL fields replace the comma and ᱾ on the letters page.
     const routes = getRoutes(language);
     const route =
       routes.find(({ key }) => key.text === text && !key.isAuxiliary) ??
-      routes.find(({ key }) => key.text === text) ??
+      routes.find(({ key, page }) => key.text === text && page !== 'letters') ??
       routes.find(({ key }) => key.variants.includes(text));
     if (route) {
       selectLanguage(actions, language);

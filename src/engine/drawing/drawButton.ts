@@ -10,7 +10,7 @@ const LABEL_PADDING_DP = 2;
 const HINT_SIZE = 10;
 const HINT_HEIGHT_DP = 15;
 const HINT_PADDING_DP = 3;
-const MENU_SYMBOL_WIDTH_DP = 44;
+const MENU_SYMBOL_WIDTH_DP = 48;
 const MENU_SYMBOL_SIZE = 18;
 /** A base letter is wider than a mark, so they meet to the right of the centre. */
 const MARK_OFFSET_EM = 0.15;

@@ -31,10 +31,12 @@ export interface TextMirror {
   expectUnknownEdit(): void;
   /** Rereads the text. An unreadable answer keeps what the engine knows. */
   verifyText(): void;
-  /** The next two return whether the host changed the text or the selection. */
-  handleSelectionChange(start: number, end: number, timeMs: number): boolean;
+  handleSelectionChange(start: number, end: number, timeMs: number): void;
+  /** Returns whether the host changed the text or the selection. */
   handleTextContext(context: TextContext, timeMs: number): boolean;
 }
+
+type ReadReason = 'verification' | 'hostChange';
 
 interface ReplacedSnapshot {
   snapshot: TextSnapshot;
@@ -44,7 +46,8 @@ interface ReplacedSnapshot {
 export function createTextMirror(output: CommandOutput): TextMirror {
   /** Earlier states that the host may still report, oldest first. */
   let unconfirmed: ReplacedSnapshot[] = [];
-  let isVerifying = false;
+  /** Why the engine waits for a `textContext` event; null if it does not. */
+  let pendingRead: ReadReason | null = null;
 
   function dropExpiredSnapshots(timeMs: number): void {
     while (
@@ -60,46 +63,44 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     output.startTimer(VERIFY_TEXT_TIMER, VERIFY_DELAY_MS);
   }
 
-  function verifyText(): void {
-    isVerifying = true;
-    output.emit({ type: 'readTextContext' });
+  function requestRead(reason: ReadReason): void {
+    if (pendingRead === null) {
+      output.emit({ type: 'readTextContext' });
+    }
+    pendingRead = pendingRead === 'hostChange' ? pendingRead : reason;
   }
 
   function handleSelectionChange(
     start: number,
     end: number,
     timeMs: number,
-  ): boolean {
+  ): void {
     dropExpiredSnapshots(timeMs);
     const position = getPosition(start, end);
     const hasSelection = start !== end;
     const isReported = (snapshot: TextSnapshot): boolean =>
       snapshot.position === position && snapshot.hasSelection === hasSelection;
+    const isEarlier = unconfirmed.some(({ snapshot }) => isReported(snapshot));
+    const isCurrent = isReported(mirror.snapshot);
 
-    if (unconfirmed.some(({ snapshot }) => isReported(snapshot))) {
-      // Offsets cannot tell a late echo from a move back; the text can.
-      verifyText();
-      return false;
-    }
-    if (isReported(mirror.snapshot)) {
-      if (unconfirmed.length === 0) {
-        verifyText();
-      }
+    if (isCurrent && !isEarlier && unconfirmed.length > 0) {
       unconfirmed = [];
-      return false;
+    } else {
+      // Offsets cannot tell an echo from a change by the host; the text can.
+      requestRead(isCurrent || isEarlier ? 'verification' : 'hostChange');
     }
-    unconfirmed = [];
-    mirror.snapshot = { ...UNKNOWN_TEXT, position, hasSelection };
-    verifyText();
-    return true;
   }
 
   function handleTextContext(context: TextContext, timeMs: number): boolean {
     dropExpiredSnapshots(timeMs);
-    const isAnswer = isVerifying;
-    isVerifying = false;
-    if (context.textBefore === null && context.textAfter === null && isAnswer) {
-      return false;
+    const isVerification = pendingRead === 'verification';
+    pendingRead = null;
+    if (context.textBefore === null) {
+      if (!isVerification) {
+        unconfirmed = [];
+        mirror.snapshot = createSnapshot(context);
+      }
+      return !isVerification;
     }
     const expected = mirror.snapshot;
     const reported = createSnapshot(context);
@@ -124,7 +125,7 @@ export function createTextMirror(output: CommandOutput): TextMirror {
   const mirror = {
     snapshot: UNKNOWN_TEXT,
     startField(context: TextContext): void {
-      isVerifying = false;
+      pendingRead = null;
       unconfirmed = [];
       mirror.snapshot = createSnapshot(context);
       output.cancelTimer(VERIFY_TEXT_TIMER);
@@ -143,7 +144,7 @@ export function createTextMirror(output: CommandOutput): TextMirror {
       unconfirmed = [];
       scheduleVerification();
     },
-    verifyText,
+    verifyText: () => requestRead('verification'),
     handleSelectionChange,
     handleTextContext,
   };

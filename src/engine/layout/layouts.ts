@@ -102,8 +102,8 @@ export function getEmojiBottomRow(options: LayoutOptions): Key[] {
 }
 
 function getBottomRow(row: string, options: LayoutOptions): Key[] {
-  const { language, fieldKind } = options;
-  const comma = COMMA_REPLACEMENTS[fieldKind];
+  const { language, page, fieldKind } = options;
+  const comma = page === 'letters' ? COMMA_REPLACEMENTS[fieldKind] : undefined;
   const replacements: Record<string, string | undefined> = {
     '{page}': `{${getAlternatePage(options)}}`,
     '{comma}': comma ?? ',',

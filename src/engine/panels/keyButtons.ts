@@ -1,4 +1,4 @@
-import { hasOlChiki } from '../../language/olChiki';
+import { DOUBLE_MUCAAD, hasOlChiki, MUCAAD } from '../../language/olChiki';
 import type { ButtonStyle } from '../drawing/palette';
 import type { EnterKey } from '../fields/fieldProfile';
 import { scaleLabel } from '../layout/geometry';
@@ -38,8 +38,8 @@ export interface KeyOptions extends LayoutOptions {
 export type KeyDescription = Omit<Button, 'frame' | 'face'>;
 
 const LATIN_LABEL_SIZE = 22;
-const OL_CHIKI_LABEL_SIZE = 21;
-const MARK_LABEL_SIZE = 20;
+const OL_CHIKI_LABEL_SIZE = 23;
+const MARK_LABEL_SIZE = 21;
 const PAD_LABEL_SIZE = 25;
 /** The keys that a lesson leaves enabled, apart from its characters. */
 const GUIDED_STRUCTURAL_KEYS = ['backspace', 'space', 'enter', 'nextKeyboard'];
@@ -107,7 +107,9 @@ function createCharacterContent(
   }
   const letterSize = hasOlChiki(text) ? OL_CHIKI_LABEL_SIZE : LATIN_LABEL_SIZE;
   const size = scaleLabel(isPadDigit ? PAD_LABEL_SIZE : letterSize, geometry);
-  return { type: 'text', text, size, hint };
+  // The mucaad is a short hairline in the regular weight.
+  const isBold = text === MUCAAD || text === DOUBLE_MUCAAD;
+  return { type: 'text', text, size, hint, isBold };
 }
 
 function applyGuide(button: Button, guide: KeyGuide): Button {

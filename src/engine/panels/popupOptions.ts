@@ -27,13 +27,20 @@ export function getVariantOptions(
   }));
 }
 
-export function getSkinToneOptions(variants: string[]): PopupOption[] {
-  return variants.map((text, skinTone) => ({
-    id: `popup:${text}`,
-    label: text,
-    action: { type: 'typeEmoji', text, skinTone },
-    content: { type: 'text', text, size: EMOJI_SIZE },
-  }));
+/** The current tone comes first, since lifting the finger in place chooses it. */
+export function getSkinToneOptions(
+  variants: string[],
+  currentSkinTone: number,
+): PopupOption[] {
+  const options = variants.map(
+    (text, skinTone): PopupOption => ({
+      id: `popup:${text}`,
+      label: text,
+      action: { type: 'typeEmoji', text, skinTone },
+      content: { type: 'text', text, size: EMOJI_SIZE },
+    }),
+  );
+  return [...options.splice(currentSkinTone, 1), ...options];
 }
 
 export function getLayoutMenuOptions(state: KeyboardState): PopupOption[] {

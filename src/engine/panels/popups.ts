@@ -42,7 +42,7 @@ const CARD_RADIUS_DP = 12;
 const CARD_PADDING_DP = 3;
 const OPTION_RADIUS_DP = 9;
 const SCREEN_MARGIN_DP = 3;
-const VARIANT_WIDTH_DP = 46;
+const VARIANT_WIDTH_DP = 44;
 const MENU_COLUMN_COUNT = 2;
 const MENU_ROW_HEIGHT_DP = 48;
 const MAX_MENU_WIDTH_DP = 372;
@@ -85,9 +85,10 @@ export function createVariantPopup(
     (bounds.width - 2 * margin) / options.length,
   );
   const rowWidth = optionWidth * options.length;
-  // The first option lies above the key; the others extend toward the wider side.
+  // The first option lies above the key; the others extend right if they fit.
   const centerX = getCenter(anchor).x;
-  const isReversed = centerX > bounds.width / 2;
+  const rightEdge = centerX - optionWidth / 2 + rowWidth + margin;
+  const isReversed = rightEdge > bounds.width && centerX > bounds.width / 2;
   const shiftX = ((isReversed ? -1 : 1) * (rowWidth - optionWidth)) / 2;
   const card = positionAbove(
     { ...anchor, x: anchor.x + shiftX },

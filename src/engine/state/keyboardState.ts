@@ -24,6 +24,7 @@ export type ShiftState = 'off' | 'on' | 'locked';
 /** An edit that changes the meaning of the key straight after it. */
 export type LastEdit =
   | { type: 'candidate' }
+  | { type: 'undoneConversion' }
   | { type: 'space'; timeMs: number }
   | {
       type: 'conversion';

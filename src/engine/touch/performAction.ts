@@ -95,7 +95,10 @@ export function performAction(
       return;
     }
     case 'openSkinTones': {
-      const options = getSkinToneOptions(action.variants);
+      const options = getSkinToneOptions(
+        action.variants,
+        state.preferences.values.skinTone,
+      );
       state.popup = createVariantPopup(options, anchor, appearance);
       return;
     }

@@ -29,6 +29,7 @@ export interface ActiveTouch {
   origin: Point;
   lastPoint: Point;
   repeatCount: number;
+  hasLongPressed: boolean;
 }
 
 type TouchEvent = Extract<EngineEvent, { type: 'touch' }>;
@@ -76,6 +77,10 @@ function completeOverlappedTouch(
   }
   if (touch.button?.id === 'shift' && touch.pointerId !== pointerId) {
     state.shiftPointerId = touch.pointerId;
+    // The hold was the start of a chord, not a request for caps lock.
+    if (touch.hasLongPressed) {
+      state.shift = 'on';
+    }
   }
   releaseTouch(state, touch);
 }
@@ -105,6 +110,7 @@ function startTouch(
     origin: point,
     lastPoint: point,
     repeatCount: 0,
+    hasLongPressed: false,
   };
   state.touch = touch;
   if (!button?.action) {
@@ -184,6 +190,7 @@ export function handleHoldTimer(state: KeyboardState): void {
     touch.mode = state.popup?.allowsSlide ? 'popupSlide' : 'finished';
     touch.button = state.popup ? state.popup.defaultButton : button;
     touch.origin = touch.lastPoint;
+    touch.hasLongPressed = true;
   }
 }
 
@@ -212,7 +219,8 @@ export function handleActivation(
     .flatMap(panel => panel.buttons)
     .find(({ id }) => id === nodeId);
   const action = isLongPress ? button?.longPressAction : button?.action;
-  // Also closes the popup for its close node, and keeps a passed-through touch from typing twice.
+  // This is all that a popup's close node does. It also drops a touch that the
+  // screen reader passed through, which would type the key a second time.
   cancelTouch(state);
   if (button && action) {
     playKeyFeedback(state, action);

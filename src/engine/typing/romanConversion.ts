@@ -7,6 +7,17 @@ import { getPrediction } from './candidates';
 /** These write checked consonants and the phaarkaa, so they continue a word. */
 const WORD_PUNCTUATION = ["'", '’', '-'];
 
+export function continuesRomanWord(
+  state: KeyboardState,
+  text: string,
+): boolean {
+  return (
+    state.language === 'roman' &&
+    state.typedLetterCount > 0 &&
+    WORD_PUNCTUATION.includes(text)
+  );
+}
+
 /**
  * Replaces the Latin word that the user just typed with its first candidate and
  * `separator`. Returns false, and edits nothing, if there is none to convert.
@@ -18,7 +29,7 @@ export function convertRomanWord(
   if (
     state.language !== 'roman' ||
     state.typedLetterCount === 0 ||
-    WORD_PUNCTUATION.includes(separator)
+    state.lastEdit?.type === 'undoneConversion'
   ) {
     return false;
   }
@@ -29,7 +40,7 @@ export function convertRomanWord(
   const needsSpace = separator === MUCAAD || separator === DOUBLE_MUCAAD;
   const converted = candidates[0] + (needsSpace ? ' ' : '') + separator;
   replaceSuffix(state, typedText, converted);
-  state.typedLetterCount = separator.trim() === '' ? 0 : 1;
+  state.typedLetterCount = 0;
   state.lastEdit = {
     type: 'conversion',
     timeMs: state.timeMs,
@@ -50,7 +61,7 @@ export function undoRomanConversion(state: KeyboardState): boolean {
     return false;
   }
   replaceSuffix(state, lastEdit.converted, lastEdit.latin);
-  state.lastEdit = null;
-  state.typedLetterCount = 0;
+  state.lastEdit = { type: 'undoneConversion' };
+  state.typedLetterCount = lastEdit.latin.length;
   return true;
 }

@@ -17,7 +17,11 @@ import { startsWithLetter } from '../editing/textUnits';
 import type { Direction } from '../panels/actions';
 import type { KeyboardState } from '../state/keyboardState';
 import { learnFromText, leaveWord, settleLastEdit } from './learning';
-import { convertRomanWord, undoRomanConversion } from './romanConversion';
+import {
+  continuesRomanWord,
+  convertRomanWord,
+  undoRomanConversion,
+} from './romanConversion';
 import { updateShift } from './shift';
 
 const DOUBLE_SPACE_TIMEOUT_MS = 1000;
@@ -35,17 +39,26 @@ const SENTENCE_FINAL_SYMBOL =
 
 /** Types one character, one emoji, or a letter with its mark. */
 export function typeText(state: KeyboardState, text: string): void {
-  const followsCandidate = state.lastEdit?.type === 'candidate';
-  settleLastEdit(state);
-  const isLetter = startsWithLetter(text);
+  const isLetter = isWordCharacter(state, text);
   if (isLetter || !convertRomanWord(state, text)) {
-    if (followsCandidate && JOINING_CHARACTERS.has(text)) {
+    if (state.lastEdit?.type === 'candidate' && JOINING_CHARACTERS.has(text)) {
       replaceSuffix(state, ' ', '');
     }
+    settleLastEdit(state);
     insertComposedText(state, text);
     recordTypedText(state, text, isLetter);
   }
+  if (
+    state.page !== 'pad' &&
+    (text === "'" || continuesRomanWord(state, text))
+  ) {
+    state.page = 'letters';
+  }
   updateShift(state);
+}
+
+function isWordCharacter(state: KeyboardState, text: string): boolean {
+  return startsWithLetter(text) || continuesRomanWord(state, text);
 }
 
 /** ᱸ and ᱹ, in either order, become ᱺ. A password keeps every key as typed. */
@@ -115,7 +128,7 @@ function isSecondSpace(state: KeyboardState): boolean {
   const lastCharacter = textBefore.charAt(textBefore.length - 2);
   return (
     lastEdit !== null &&
-    lastEdit.type !== 'candidate' &&
+    'timeMs' in lastEdit &&
     state.timeMs - lastEdit.timeMs <= DOUBLE_SPACE_TIMEOUT_MS &&
     field.kind === 'text' &&
     textBefore.endsWith(' ') &&
@@ -133,7 +146,7 @@ export function typeBackspace(
     const deletedText = deleteBackward(state, unit);
     // Deleting a separator returns to a word that is already counted.
     state.typedLetterCount =
-      unit === 'character' && startsWithLetter(deletedText)
+      unit === 'character' && isWordCharacter(state, deletedText)
         ? Math.max(0, state.typedLetterCount - 1)
         : 0;
   }
@@ -146,8 +159,10 @@ export function typeEnter(state: KeyboardState): void {
     typeText(state, '\n');
     return;
   }
-  settleLastEdit(state);
   const isConverted = convertRomanWord(state, '');
+  if (!isConverted) {
+    settleLastEdit(state);
+  }
   if (
     isConverted ||
     (state.typedLetterCount > 0 && state.language !== 'roman')
@@ -157,6 +172,7 @@ export function typeEnter(state: KeyboardState): void {
   state.lastEdit = null;
   state.typedLetterCount = 0;
   sendEnterKey(state);
+  updateShift(state);
 }
 
 export function moveCursor(state: KeyboardState, direction: Direction): void {

@@ -1,0 +1,13 @@
+function getLuminance(color: string) {
+  const [red, green, blue] = [1, 3, 5].map(index => {
+    const value = parseInt(color.slice(index, index + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** The WCAG contrast ratio of two `#RRGGBB` colours. */
+export function getContrastRatio(firstColor: string, secondColor: string) {
+  const luminances = [firstColor, secondColor].map(getLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
