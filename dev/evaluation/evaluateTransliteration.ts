@@ -128,7 +128,7 @@ const plantNames = readPairs(
   'dictionary/hembram_plant_names.tsv',
   'campbell_latin',
   'headword',
-);
+).map(pair => ({ ...pair, source: pair.source.replace(/[,.]/g, '') }));
 const chat = readConversation(spellAsInChat);
 
 console.table({

@@ -1,14 +1,14 @@
-import {
-  convertLatinToPhonemes,
-  segmentEverydayLatin,
-} from '../../language/transliteration/latinSegments';
+import { convertLatinToPhonemes } from '../../language/transliteration/latinPhonemes';
 import { createPronunciationTable } from '../../language/transliteration/pronunciationTable';
 import {
   spellForeignWord,
   spellUnknownWord,
 } from '../../language/transliteration/readings';
 import { segmentEnglish } from '../../language/transliteration/rules/englishRules';
-import { VOWEL_CHANGE_COST } from '../../language/transliteration/rules/everydayRules';
+import {
+  segmentEverydayLatin,
+  VOWEL_CHANGE_COST,
+} from '../../language/transliteration/rules/everydayRules';
 import type { Segment } from '../../language/transliteration/segments';
 import {
   INITIAL_BEAM,

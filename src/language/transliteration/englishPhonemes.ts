@@ -1,20 +1,24 @@
+import { applyReplacements, type Replacement } from './replacements';
+
 /** The names of the letters a to z. */
 const LETTER_NAMES =
   'E bi si di i ef ji eC ay jE kE el em en O pi kyu ar es ti yu vi dVblyu eks way jed';
 
 /**
- * Applied in order, to the notation of `englishRules.ts`. Y stands for the vowel
- * of "time", U for that of "use" and W for that of "house" until the last step.
+ * Applied in order, to the notation of `englishRules.ts`. Until the last steps,
+ * Y, U and W are the vowels of "time", "use" and "house", and S is the ti of "nation".
  */
-const LETTER_TO_SOUND_RULES: ReadonlyArray<[RegExp, string]> = [
+const LETTER_TO_SOUND_RULES: Replacement[] = [
   [/^[kg]n/, 'n'],
   [/^wr/, 'r'],
   [/^ps/, 's'],
   [/^x/, 'z'],
   [/mb$/, 'm'],
-  [/(?:ss|[tsc])i(?:o|a)(?=n|l)/g, 'sho'],
+  [/(?:ss|[tsc])i[oa](?=n|l)/g, 'So'],
   [/ture/g, 'C3r'],
   [/ous$/, 'Vs'],
+  [/([aeiou].*[st])ive/, '$1iv'],
+  [/ator/, 'Etor'],
   [/igh/g, 'Y'],
   [/([aeiou])gh(?=t|$)/g, '$1'],
   [/sch/g, 'sk'],
@@ -36,10 +40,10 @@ const LETTER_TO_SOUND_RULES: ReadonlyArray<[RegExp, string]> = [
   [/oa|ow(?=s?$)/g, 'O'],
   [/o[uw]/g, 'W'],
   [/a[uw]/g, 'oo'],
-  [/e[uw]/g, 'U'],
+  [/e[uw](?!a)/g, 'U'],
   [/oi/g, 'oy'],
   [/([^aeiouyEOWUY])y(?![aeiou])/g, '$1ii'],
-  [/(^|[^aeiou])a(?=sho|[^aeiouyr](?:e[sdr]?|ing|ely|ement)$)/g, '$1E'],
+  [/(^|[^aeiou])a(?=So|[^aeiouyr](?:e[sdr]?|ing|ely|ement)$)/g, '$1E'],
   [/(^|[^aeiou])i(?=[^aeiouy](?:e[sdr]?|ing|ely|ement)$)/g, '$1Y'],
   [/(^|[^aeiou])o(?=$|[^aeiouy](?:e[sdr]?|ing|ely|ement)$)/g, '$1O'],
   [/(^|[bfhkmpv])u(?=[^aeiouy][aeiou])/g, '$1U'],
@@ -51,13 +55,19 @@ const LETTER_TO_SOUND_RULES: ReadonlyArray<[RegExp, string]> = [
   [/(^|[^aeiou])u(?=[^aeiouy](?:[^aeiouy]|$))/g, '$1V'],
   [/^([^aeiouEOWUY]*)a(?=[^aeiour](?:[^aeiou]|$))/, '$1A'],
   [/ia/g, 'i@'],
-  [/ng(?![aeiourl])/g, 'N'],
+  [/ng(?![aeiourlEOY3])/g, 'N'],
   [/n(?=[kg])/g, 'N'],
   [/(.)\1/g, '$1'],
+  [/S/g, 's'],
   [/Y/g, 'ay'],
   [/U/g, 'yu'],
   [/W/g, 'aw'],
 ];
+
+/** Letter patterns of Santali and of Indian names: aspirates, checked consonants, endings. */
+export function hasIndianSpelling(word: string): boolean {
+  return /[bdgjk]h[aeiour]|aa|[kctph]’(?!s$)|(?:esh|pur|[^aeiou]i)$/.test(word);
+}
 
 /** Letter patterns that Santali in Latin letters does not have. */
 export function hasEnglishSpelling(word: string): boolean {
@@ -75,8 +85,5 @@ export function guessEnglishPhonemes(word: string): string {
       letter => letterNames[letter.charCodeAt(0) - 'a'.charCodeAt(0)],
     );
   }
-  return LETTER_TO_SOUND_RULES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    word,
-  );
+  return applyReplacements(word, LETTER_TO_SOUND_RULES);
 }

@@ -1,20 +1,18 @@
+import { applyReplacements, type Replacement } from './replacements';
 import { VOWEL } from './rules/scholarlyRules';
 
-export type IndicScript = 'devanagari' | 'bengali' | 'odia';
+type IndicScript = 'devanagari' | 'bengali' | 'odia';
 
 const BLOCK_SIZE = 0x80;
 const BENGALI_START = 0x980;
 const ODIA_START = 0xb00;
 
-/** The virama, until the sounds around it are known. */
-const VIRAMA = '_';
-/** A virama that is drawn, because a zero-width non-joiner follows it. */
-const VISIBLE_VIRAMA = '=';
-const NUKTA = '*';
-
 /**
- * The three blocks share one layout. Each run gives the sounds from an offset
- * on: ə is the inherent vowel, and + begins a sign that replaces it.
+ * The three blocks share one layout. Each run gives the sounds from an offset on,
+ * in the notation of `indicRules.ts`. These symbols last only until the end of
+ * `convertIndicToPhonemes`: + begins a sign that replaces the inherent vowel, _
+ * is the virama, = a virama that forms no conjunct, * the nukta, Y is य, S is
+ * ष, and R begins ऋ.
  */
 const PHONEME_RUNS: ReadonlyArray<[offset: number, phonemes: string]> = [
   [0x00, '~ ~ ṃ H e ə a i i u u Ri li e e e E ɔ o o O'],
@@ -30,25 +28,24 @@ const SPECIAL_PHONEMES: Record<string, string> = {
   '\u200c': '=',
   '\u200d': '',
   '∞': 'k’',
-  '.': NUKTA,
-  '-': '-',
+  '.': '*',
   ৰ: 'rə',
   ॱ: '',
 };
 
-type Replacement = readonly [pattern: RegExp, replacement: string];
-
 const SIGN_REPLACEMENTS: Replacement[] = [
   [/ḍ(h?)ə\*/g, 'ṛ$1ə'],
   [/Yə\*/g, 'yə'],
+  // Santali writes ᱟᱹ as aa with a nukta, before or after the sign.
   [/ə\*\+a|a\*/g, '+ạ'],
   [/a([~ṃ])\*/g, 'ạ$1'],
   [/\*/g, ''],
   [/ə?\+/g, ''],
-  [/_=/g, VISIBLE_VIRAMA],
+  [/_=/g, '='],
   [/j_ñ/g, 'g_y'],
 ];
 
+/** Bengali and Odia: ক্ষ is kkh, য is j except below a consonant, and ং is velar. */
 const EASTERN_REPLACEMENTS: Replacement[] = [
   [/^k_S/g, 'kh'],
   [/k_S/g, 'k_kh'],
@@ -76,9 +73,9 @@ const SCRIPT_REPLACEMENTS: Record<IndicScript, Replacement[]> = {
 
 /** Santali shows a checked consonant with a virama: on क in Devanagari, on ଗ in Odia. */
 const CHECKED_CONSONANT_PATTERNS: Record<IndicScript, RegExp> = {
-  devanagari: /([kctp])[_=](?=$|[-aeə])/g,
-  bengali: /([kctpgjdb])[_=](?=$|[-aeə])/g,
-  odia: /([gjdb])[_=](?=$|-)/g,
+  devanagari: /([kctp])[_=](?=$|[aeə])/g,
+  bengali: /([kctpgjdb])[_=](?=$|[aeə])/g,
+  odia: /([gjdb])[_=]$/g,
 };
 
 let phonemesByOffset: string[] | undefined;
@@ -100,13 +97,6 @@ function getPhoneme(character: string): string {
   );
 }
 
-function applyReplacements(text: string, replacements: Replacement[]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
-}
-
 function reverseText(text: string): string {
   return [...text].reverse().join('');
 }
@@ -116,10 +106,11 @@ function reverseText(text: string): string {
  * and, from right to left, between two single consonants that have vowels.
  */
 function markSilentVowels(phonemes: string, script: IndicScript): string {
-  const consonant = `h?[^${VOWEL}·_=~ṃ-]`;
-  const voicedEnding = script === 'bengali' ? /(_.h?|[aeiouə]h)ə$/ : /_[yrw]ə$/;
+  const consonant = `h?[^${VOWEL}·_=~ṃ]`;
+  // The last vowel is spoken after a conjunct: in Hindi, only one with y, r or w.
+  const spokenEnding = script === 'bengali' ? /(_.h?|[aeiouə]h)ə$/ : /_[yrw]ə$/;
   const reversed = reverseText(phonemes);
-  const withSilentEnding = voicedEnding.test(phonemes)
+  const withSilentEnding = spokenEnding.test(phonemes)
     ? reversed
     : reversed.replace(new RegExp(`^ə(?=${consonant}.*[${VOWEL}])`), '·');
   return reverseText(
@@ -159,7 +150,7 @@ export function convertIndicToPhonemes(
         .replace(/([aạeo])H/g, '$1k’')
     : spoken;
   return checked
-    .replace(new RegExp(`[${VIRAMA}${VISIBLE_VIRAMA}]`, 'g'), '')
+    .replace(/[_=]/g, '')
     .replace(/R/g, 'r')
     .replace(/S/g, 's')
     .replace(/ṇ/g, script === 'bengali' && !isSantali ? 'n' : 'ṇ');

@@ -1,7 +1,11 @@
 import type { Lexicon } from '../lexicon';
-import { convertIndicToPhonemes } from './indicPhonemes';
+import { convertIndicToPhonemes, getIndicScript } from './indicPhonemes';
 import { readSantaliWord, spellForeignWord, splitCompound } from './readings';
-import { segmentIndic, segmentSantaliIndic } from './rules/indicRules';
+import {
+  segmentIndic,
+  segmentSantaliIndic,
+  segmentSantaliOdia,
+} from './rules/indicRules';
 
 /** `unknown` lets the words decide. */
 export type IndicLanguage = 'santali' | 'other' | 'unknown';
@@ -26,15 +30,22 @@ const MIN_FOREIGN_WORD_COUNT = 3;
 /** A word this rare may be two words that the writer ran together. */
 const MAX_COMPOUND_READING_SCORE = -14;
 
-function transliterateSantaliWord(word: string, lexicon: Lexicon): string {
-  const segments = segmentSantaliIndic(convertIndicToPhonemes(word, true));
+function transliterateSantaliWord(
+  word: string,
+  hasSantaliSpelling: boolean,
+  lexicon: Lexicon,
+): string {
+  const segmentWord =
+    getIndicScript(word) === 'odia' ? segmentSantaliOdia : segmentSantaliIndic;
+  const segments = segmentWord(convertIndicToPhonemes(word, true));
   const reading = readSantaliWord(segments, lexicon);
+  const mayBeCompound =
+    hasSantaliSpelling && reading.score < MAX_COMPOUND_READING_SCORE;
   const text =
-    reading.score > MAX_COMPOUND_READING_SCORE
-      ? reading.text
-      : splitCompound(segments, lexicon) ?? reading.text;
+    (mayBeCompound && splitCompound(segments, lexicon)) || reading.text;
   // A final period ends the sentence, unless it stood for ᱹ.
-  const isMark = /[ᱹᱺ]$/.test(text) || /\u0b4d\u200c.*\u0b3e\.$/.test(word);
+  const isMark =
+    /[ᱹᱺ]$/.test(text) || (hasSantaliSpelling && /\u0b3e\.$/.test(word));
   return word.endsWith('.') && !isMark ? `${text}.` : text;
 }
 
@@ -55,7 +66,7 @@ export function transliterateIndicWords(
 ): string[] {
   const pattern = new RegExp(SANTALI_SPELLINGS.join('|'));
   const looksSantali = words.map(
-    word => language === 'unknown' && pattern.test(word),
+    word => language !== 'other' && pattern.test(word),
   );
   const isSantaliText =
     language === 'santali' ||
@@ -64,7 +75,7 @@ export function transliterateIndicWords(
       words.length * MIN_SANTALI_WORD_SHARE;
   return words.map((word, index) =>
     isSantaliText || looksSantali[index]
-      ? transliterateSantaliWord(word, lexicon)
+      ? transliterateSantaliWord(word, looksSantali[index], lexicon)
       : transliterateForeignWord(word, lexicon),
   );
 }

@@ -1,11 +1,10 @@
 import type { Lexicon } from '../lexicon';
-import { guessEnglishPhonemes, hasEnglishSpelling } from './englishPhonemes';
 import {
-  convertLatinToPhonemes,
-  hasSantaliDiacritics,
-  segmentEverydayLatin,
-  segmentScholarlyLatin,
-} from './latinSegments';
+  guessEnglishPhonemes,
+  hasEnglishSpelling,
+  hasIndianSpelling,
+} from './englishPhonemes';
+import { convertLatinToPhonemes, hasSantaliDiacritics } from './latinPhonemes';
 import type { PronunciationTable } from './pronunciationTable';
 import {
   readSantaliWord,
@@ -13,6 +12,8 @@ import {
   UNKNOWN_WORD_SCORE,
 } from './readings';
 import { segmentEnglish } from './rules/englishRules';
+import { segmentEverydayLatin } from './rules/everydayRules';
+import { segmentScholarlyLatin } from './rules/scholarlyRules';
 
 /** `unknown` lets the words decide. */
 export type LatinLanguage = 'santali' | 'english' | 'unknown';
@@ -27,15 +28,18 @@ interface LatinWord {
 
 /** This is a Santali keyboard: "are" and "gate" alone are ᱟᱨᱮ and ᱜᱟᱛᱮ. */
 const ENGLISH_LOG_PRIORS: Record<LatinLanguage, number> = {
-  santali: -7,
-  unknown: -4.5,
+  santali: -5,
+  unknown: -2,
   english: 7,
 };
+/** A word on its own is hardly an English function word, however frequent those are. */
+const MAX_LONE_WORD_LOG_PROBABILITY = -8;
 /** Added for a word that is in the English table and has no Santali reading. */
 const UNATTESTED_WORD_LOG_ODDS = 4;
+const SPELLING_LOG_ODDS = { indian: -10, neutral: -3, english: 8 };
 /** Neighbouring words tend to share a language, but one loan proves little. */
-const MAX_NEIGHBOUR_LOG_ODDS = 4;
-const MAX_CONTEXT_LOG_ODDS = 7;
+const MAX_NEIGHBOUR_LOG_ODDS = 5;
+const MAX_CONTEXT_LOG_ODDS = 11;
 const CONTEXT_WORD_COUNT = 3;
 
 function clamp(value: number, limit: number): number {
@@ -44,16 +48,17 @@ function clamp(value: number, limit: number): number {
 
 /** Returns the log odds of English for a word that the table lacks, from its letters. */
 function getSpellingLogOdds(phonemes: string): number {
-  if (
-    /[bdgjk]h[aeiour]|aa|[kctph]’(?!s$)|(?:esh|pur|[^aeiou]i)$/.test(phonemes)
-  ) {
-    return -10;
+  if (hasIndianSpelling(phonemes)) {
+    return SPELLING_LOG_ODDS.indian;
   }
-  return hasEnglishSpelling(phonemes) ? 8 : -3;
+  return SPELLING_LOG_ODDS[
+    hasEnglishSpelling(phonemes) ? 'english' : 'neutral'
+  ];
 }
 
 function analyzeWord(
   word: string,
+  maxLogProbability: number,
   lexicon: Lexicon,
   pronunciations: PronunciationTable,
 ): LatinWord {
@@ -76,7 +81,9 @@ function analyzeWord(
     santaliText: santali.text,
     englishPhonemes: pronunciation?.phonemes ?? guessEnglishPhonemes(letters),
     englishLogOdds: pronunciation
-      ? pronunciation.logProbability - santali.score + listedLogOdds
+      ? Math.min(pronunciation.logProbability, maxLogProbability) -
+        santali.score +
+        listedLogOdds
       : getSpellingLogOdds(phonemes) + UNKNOWN_WORD_SCORE - santali.score,
   };
 }
@@ -106,8 +113,10 @@ export function transliterateLatinWords(
   lexicon: Lexicon,
   pronunciations: PronunciationTable,
 ): string[] {
+  const maxLogProbability =
+    words.length === 1 ? MAX_LONE_WORD_LOG_PROBABILITY : 0;
   const analyses = words.map(word =>
-    analyzeWord(word, lexicon, pronunciations),
+    analyzeWord(word, maxLogProbability, lexicon, pronunciations),
   );
   return analyses.map((word, index) => {
     const logOdds =

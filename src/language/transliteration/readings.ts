@@ -3,7 +3,7 @@ import type { Segment } from './segments';
 import { searchBeams, spellByRule, type Beam } from './spellingSearch';
 
 /** One way to write a source word in Ol Chiki. */
-export interface Reading {
+interface Reading {
   text: string;
   /** The log of the word's share of Santali text, less the cost of its spelling. */
   score: number;
@@ -16,10 +16,13 @@ const COST_WEIGHT = 2;
 export const UNKNOWN_WORD_SCORE = -19;
 /** A higher frequency is no evidence for a foreign word: "said" is not ᱥᱮᱫ. */
 const MAX_LOAN_LOG_PROBABILITY = -11;
-const MIN_STEM_SEGMENT_COUNT = 3;
+/** For each segment after the second: a short word that changes is another word. */
+const MAX_LOAN_COST_PER_SEGMENT = 0.6;
+const MIN_STEM_SEGMENT_COUNT = 4;
 const MAX_STEM_COST = 1.5;
 /** A stem may be this much less likely for each further segment that it covers. */
 const STEM_SCORE_PER_SEGMENT = 2;
+const MIN_PART_SEGMENT_COUNT = 3;
 const MIN_COMPOUND_SCORE = -22;
 /** A second word this frequent is a suffix, which stays attached. */
 const MIN_SUFFIX_SCORE = -6.5;
@@ -90,10 +93,10 @@ export function splitCompound(
   lexicon: Lexicon,
 ): string | null {
   const beams = searchBeams(segments, lexicon);
-  const lastCount = segments.length - MIN_STEM_SEGMENT_COUNT;
+  const lastCount = segments.length - MIN_PART_SEGMENT_COUNT;
   let bestScore = MIN_COMPOUND_SCORE;
   let compound: string | null = null;
-  for (let count = MIN_STEM_SEGMENT_COUNT; count <= lastCount; count++) {
+  for (let count = MIN_PART_SEGMENT_COUNT; count <= lastCount; count++) {
     const first = findKnownWord(beams[count], lexicon);
     if (first) {
       const second = readSantaliWord(segments.slice(count), lexicon);
@@ -114,7 +117,10 @@ export function spellForeignWord(
   segments: Segment[],
   lexicon: Lexicon,
 ): string {
-  const beam = searchBeams(segments, lexicon)[segments.length];
+  const maxCost = (segments.length - 2) * MAX_LOAN_COST_PER_SEGMENT;
+  const beam = searchBeams(segments, lexicon)[segments.length].filter(
+    spelling => spelling.cost <= maxCost,
+  );
   return (
     findKnownWord(beam, lexicon, MAX_LOAN_LOG_PROBABILITY)?.text ??
     spellByRule(segments)

@@ -1,9 +1,10 @@
 import type { Lexicon } from '../lexicon';
-import { convertLatinToPhonemes, segmentScholarlyLatin } from './latinSegments';
+import { convertLatinToPhonemes } from './latinPhonemes';
 import { readSantaliWord } from './readings';
+import { segmentScholarlyLatin } from './rules/scholarlyRules';
 import type { Segment } from './segments';
 
-export interface ScholarlyTransliteration {
+interface ScholarlyTransliteration {
   text: string;
   /** Whether every word of `text` is in the lexicon. */
   isAttested: boolean;

@@ -19,7 +19,7 @@ export type SpellingRule = readonly [
 export const ANY = '';
 export const EDGE = '#';
 
-export type Segmenter = (phonemes: string) => Segment[];
+type Segmenter = (phonemes: string) => Segment[];
 
 function indexRules(rules: SpellingRule[]): Map<string, SpellingRule[]> {
   const rulesByInitial = new Map<string, SpellingRule[]>();

@@ -14,7 +14,7 @@ export interface Transliterator {
   transliterate(text: string, spokenLanguage?: SpokenLanguage): string;
 }
 
-export interface TransliteratorOptions {
+interface TransliteratorOptions {
   lexicon: Lexicon;
   /** Called once, at the first Latin word. With null, English is read by rule. */
   loadPronunciationModel: () => ArrayBuffer | null;
@@ -24,14 +24,15 @@ export interface TransliteratorOptions {
 const LATIN_LETTER = '[\\p{Script=Latin}\\u{1d400}-\\u{1d6a3}]';
 const LATIN_RUN = `${LATIN_LETTER}(?:${LATIN_LETTER}|[\\u0300-\\u036fʼ˺])*`;
 /** An apostrophe can mark a checked consonant, and -a is the suffix of menak’-a. */
-const LATIN_WORD = `(?:${LATIN_RUN})(?:['’]${LATIN_RUN})*['’]?(?:-[aA][eEyY]?(?!-|${LATIN_LETTER}))?`;
+const LATIN_WORD = `${LATIN_RUN}(?:['’]${LATIN_RUN})*['’]?(?:-[aA][eEyY]?(?!-|${LATIN_LETTER}))?`;
+/** The letters and signs of each block, without its digits and symbols. */
 const [DEVANAGARI_RUN, BENGALI_RUN, ODIA_RUN] = [
-  '\\u0900-\\u097f',
-  '\\u0980-\\u09ff',
-  '\\u0b00-\\u0b7f',
-].map(block => `(?:(?=[\\p{L}\\p{M}])[${block}][\\u200c\\u200d]*)+`);
+  '\\u0900-\\u0963\\u0971-\\u097f',
+  '\\u0980-\\u09e3\\u09f0\\u09f1\\u09fc\\u09fe',
+  '\\u0b00-\\u0b63\\u0b71',
+].map(letters => `[${letters}][${letters}\\u200c\\u200d]*`);
 /** Santali in Odia script adds ∞ for a checked ᱜ, and a period for ᱹ. */
-const INDIC_WORD = `${DEVANAGARI_RUN}|${BENGALI_RUN}|(?:${ODIA_RUN}[∞.]?)+`;
+const INDIC_WORD = `${DEVANAGARI_RUN}|${BENGALI_RUN}|${ODIA_RUN}(?:[∞.]${ODIA_RUN})*∞?\\.?`;
 /** The digit of a keycap emoji stays. */
 const DIGIT = '[0-9०-९০-৯୦-୯０-９](?![\\ufe0f\\u20e3])';
 

@@ -1,4 +1,4 @@
-import { ANY, EDGE, type SpellingRule } from '../segments';
+import { ANY, createSegmenter, EDGE, type SpellingRule } from '../segments';
 import {
   CONSONANT,
   createConsonantRules,
@@ -6,8 +6,6 @@ import {
   NOT_VOWEL,
   SCHOLARLY_VOWELS,
   VOWEL,
-  W_GLIDE,
-  Y_GLIDE,
   type VowelSegments,
 } from './scholarlyRules';
 
@@ -16,15 +14,12 @@ export const VOWEL_CHANGE_COST = 2.5;
 
 const EVERYDAY_VOWELS: VowelSegments = {
   ...SCHOLARLY_VOWELS,
-  a: { ᱟ: 0, ᱟᱹ: 0.3, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST },
+  a: { ᱟ: 0, ᱟᱹ: 0.1, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST },
   o: { ᱚ: 0, ᱳ: 0, ᱚᱸ: 0.7, ᱳᱸ: 0.7, ᱟ: 3.5 },
   e: { ᱮ: 0, ᱮᱸ: 0.7, ᱮᱹ: 0.7, ᱮᱺ: 0.7, ᱤ: VOWEL_CHANGE_COST },
   i: { ᱤ: 0, ᱤᱸ: 0.7, ᱮ: VOWEL_CHANGE_COST },
   u: { ᱩ: 0, ᱩᱸ: 0.7 },
 };
-
-/** ä is an a beside a syllable with i or u, where vowel harmony favours ᱟᱹ. */
-const HARMONIC_A = { ᱟᱹ: 0, ᱟ: 0, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST };
 
 function createDigraphRules(): SpellingRule[] {
   return [
@@ -57,7 +52,8 @@ function createDigraphRules(): SpellingRule[] {
 function createUnmarkedStopRules(): SpellingRule[] {
   const consonant = CONSONANT.replace('h', '');
   return [
-    [VOWEL, 'k', EDGE, { ᱜ: 0, ᱠ: 0, ᱜᱽ: 1 }],
+    ['ie', 'k', EDGE, { ᱠ: 0, ᱜ: 0, ᱜᱽ: 1 }],
+    [`${VOWEL}w`, 'k', EDGE, { ᱜ: 0, ᱠ: 0, ᱜᱽ: 1 }],
     [VOWEL, 'c', EDGE, { ᱡ: 0, ᱪ: 0, ᱡᱽ: 1 }],
     [VOWEL, 't', EDGE, { ᱛ: 0, ᱫ: 0.5, ᱴ: 0.5, ᱫᱽ: 1.5 }],
     [VOWEL, 'p', EDGE, { ᱯ: 0, ᱵ: 0.5, ᱵᱽ: 1.5 }],
@@ -69,13 +65,14 @@ function createUnmarkedStopRules(): SpellingRule[] {
     [VOWEL, 'c', consonant, { ᱪ: 0, ᱡ: 1 }],
     [VOWEL, 't', consonant, { ᱛ: 0, ᱴ: 0.5, ᱫ: 1 }],
     [VOWEL, 'p', consonant, { ᱯ: 0, ᱵ: 1 }],
-    [VOWEL, 'k', 'aäe', { ᱠ: 0, ᱜᱼ: 1, ᱜ: 4 }],
-    [VOWEL, 'c', 'aäe', { ᱪ: 0, ᱡᱼ: 1.5 }],
-    [VOWEL, 't', 'aäe', { ᱛ: 0, ᱴ: 0.5, ᱫᱼ: 1.5 }],
-    [VOWEL, 'g', 'aäe', { ᱜ: 0, ᱜᱼ: 0.2 }],
-    [VOWEL, 'j', 'aäe', { ᱡ: 0, ᱡᱼ: 0.5 }],
-    [VOWEL, 'b', 'aäe', { ᱵ: 0, ᱵᱼ: 0.5 }],
-    [VOWEL, 'd', 'aäe', { ᱫ: 0, ᱰ: 0.5, ᱫᱼ: 0.5, ᱲ: 3 }],
+    [`${VOWEL}w`, 'k', 'ae', { ᱠ: 0, ᱜᱼ: 1, ᱜ: 4 }],
+    [VOWEL, 'c', 'ae', { ᱪ: 0, ᱡᱼ: 1.5 }],
+    [VOWEL, 't', 'ae', { ᱛ: 0, ᱴ: 0.5, ᱫᱼ: 1.5 }],
+    ['aouw', 'ga', `${EDGE}eym`, { ᱜᱼ: 0, ᱜ: 0 }, EVERYDAY_VOWELS.a],
+    [VOWEL, 'g', 'ae', { ᱜ: 0, ᱜᱼ: 0.2 }],
+    [VOWEL, 'j', 'ae', { ᱡ: 0, ᱡᱼ: 0.5 }],
+    [VOWEL, 'b', 'ae', { ᱵ: 0, ᱵᱼ: 0.5 }],
+    [VOWEL, 'd', 'ae', { ᱫ: 0, ᱰ: 0.5, ᱫᱼ: 0.5, ᱲ: 3 }],
     [ANY, 'g', 'rl', { ᱜᱽ: 0, ᱜ: 0.2 }],
     [ANY, 'j', 'rl', { ᱡᱽ: 0, ᱡ: 0.2 }],
     [ANY, 'b', 'rl', { ᱵᱽ: 0, ᱵ: 0.2 }],
@@ -86,13 +83,14 @@ function createUnmarkedStopRules(): SpellingRule[] {
     [ANY, 'd', `${consonant}${EDGE}-`, { ᱫ: 0, ᱰ: 0.5, ᱫᱽ: 0.5, ᱲ: 3 }],
     [VOWEL, 'd', `${VOWEL}h`, { ᱫ: 0, ᱰ: 0.5, ᱲ: 3 }],
     [ANY, 'd', `${VOWEL}h`, { ᱫ: 0, ᱰ: 0.5 }],
+    ['s', 't', `${VOWEL}r${EDGE}`, { ᱴ: 0, ᱛ: 0 }],
     ['t', 't', ANY, { ᱛ: 0, ᱴ: 0.5, '': 2 }],
     [ANY, 't', `${VOWEL}${CONSONANT}${EDGE}`, { ᱛ: 0, ᱴ: 0.5 }],
   ];
 }
 
 /** Latin without diacritics, as people type Santali in chat. */
-export function createEverydayRules(): SpellingRule[] {
+function createEverydayRules(): SpellingRule[] {
   return [
     ...createDigraphRules(),
     ...createUnmarkedStopRules(),
@@ -106,10 +104,9 @@ export function createEverydayRules(): SpellingRule[] {
     [EDGE, 'r', ANY, { ᱨ: 0 }],
     [ANY, 'r', ANY, { ᱨ: 0, ᱲ: 0.5, ᱬ: 2 }],
     [CONSONANT, 'y', NOT_VOWEL, { ᱤ: 0, ᱭ: 1 }],
-    ['ie', 'ä', ANY, Y_GLIDE, HARMONIC_A],
-    ['ou', 'ä', ANY, W_GLIDE, HARMONIC_A],
-    [ANY, 'ä', ANY, HARMONIC_A],
     ...createVowelRules(EVERYDAY_VOWELS),
     ...createConsonantRules(),
   ];
 }
+
+export const segmentEverydayLatin = createSegmenter(createEverydayRules);

@@ -26,9 +26,9 @@ function createIndicRules(): SpellingRule[] {
   return [
     ['i', 'ə', ANY, { ᱭᱚ: 0, ᱚ: 0.5 }],
     ['ə', 'ə', ANY, { '': 0, ᱚ: 1 }],
-    ['yw', 'ə', EDGE, { ᱚ: 0, ᱳ: 0.2, '': 1 }],
-    [ANY, 'ə', EDGE, { ᱚ: 0, ᱳ: 0.2, '': 2 }],
-    [ANY, 'ə', ANY, { ᱚ: 0, ᱳ: 0.5, ᱟ: 2.5, ᱟᱹ: 3, ᱚᱸ: 4 }],
+    ['yw', 'ə', EDGE, { ᱚ: 0, '': 1 }],
+    [ANY, 'ə', EDGE, { ᱚ: 0, '': 2 }],
+    [ANY, 'ə', ANY, { ᱚ: 0, ᱳ: 1.5, ᱟ: 3, ᱟᱹ: 3, ᱚᱸ: 4 }],
     ['ṛ', '·h', ANY, { ᱦ: 0, ᱷ: 0, ᱚᱦ: 2 }],
     [ANY, '·', EDGE, { '': 0, ᱚ: 4 }],
     [ANY, '·', ANY, { '': 0, ᱚ: 2.5, ᱟ: 4 }],
@@ -66,22 +66,28 @@ function createSantaliIndicRules(): SpellingRule[] {
     [VOWEL, 'g', 'a', { ᱜ: 0, ᱜᱼ: 1 }],
     [VOWEL, 'd', 'a', { ᱫ: 0, ᱫᱼ: 2 }],
     [ANY, 'ṃj', '·', { ᱧ: 0, ᱧᱡ: 2, ᱸᱡ: 2 }],
+    ['aạe~', 'o', ANY, { ᱣ: 0, ᱶ: 1, ᱚ: 2, ᱳ: 2 }],
+    [ANY, 'o', ANY, SCHOLARLY_VOWELS.o],
+    ...createIndicRules(),
+  ];
+}
+
+/** Santali in Odia script has the inherent vowel for both ᱚ and ᱳ, and doubles long vowels. */
+function createSantaliOdiaRules(): SpellingRule[] {
+  return [
+    ['ə', 'ə', ANY, { '': 0, ᱚ: 1 }],
+    ['yw', 'ə', EDGE, { ᱚ: 0, ᱳ: 0.2, '': 1 }],
+    [`${CONSONANT}L`, 'ə', EDGE, { ᱚ: 0, ᱳ: 0, '': 2 }],
+    [`${CONSONANT}L${EDGE}`, 'ə', ANY, { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 2 }],
     ['aạ', 'a', ANY, { '': 0, ᱣᱟ: 1, ᱭᱟ: 1, ᱟ: 1 }],
     ['ạ', 'ạ', ANY, { '': 0 }],
     ['i', 'i', ANY, { '': 0, ᱻ: 0, ᱭᱤ: 0.5 }],
-    ['aạäe~', 'o', ANY, { ᱣ: 0, ᱶ: 1, ᱚ: 2, ᱳ: 2 }],
     [CONSONANT, 'e', ANY, { ...SCHOLARLY_VOWELS.e, ᱮᱸ: 1, ᱤ: 1.2 }],
-    [ANY, 'o', ANY, SCHOLARLY_VOWELS.o],
     [ANY, 'L', ANY, { ᱲ: 0, ᱞ: 1 }],
-    [
-      `${CONSONANT}${EDGE}L`,
-      'ə',
-      `${VOWEL}${CONSONANT}L~`,
-      { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 2 },
-    ],
-    ...createIndicRules(),
+    ...createSantaliIndicRules(),
   ];
 }
 
 export const segmentIndic = createSegmenter(createIndicRules);
 export const segmentSantaliIndic = createSegmenter(createSantaliIndicRules);
+export const segmentSantaliOdia = createSegmenter(createSantaliOdiaRules);

@@ -1,16 +1,22 @@
-import { ANY, EDGE, type Segment, type SpellingRule } from '../segments';
+import {
+  ANY,
+  createSegmenter,
+  EDGE,
+  type Segment,
+  type SpellingRule,
+} from '../segments';
 
 /*
  * Latin and Indic words are first written in one notation, a character a sound:
  * scholarly Latin, with ɔ for a certain ᱚ, ō for a certain ᱳ, ~ for a nasal
  * vowel, ṃ for the anusvara and ’ for a checked consonant.
  */
-export const VOWEL = 'aạäeiouɔōəEO';
+export const VOWEL = 'aạeiouɔōəEO';
 export const CONSONANT = 'bcdfghjklmnpqrstvwxyzṭḍṛṇṅñṃ';
 export const NOT_VOWEL = `${CONSONANT}${EDGE}-’·`;
 
-export const Y_GLIDE: Segment = { ᱭ: 0, '': 0.2 };
-export const W_GLIDE: Segment = { ᱣ: 0, '': 0, ᱶ: 0.2 };
+const Y_GLIDE: Segment = { ᱭ: 0, '': 0.2 };
+const W_GLIDE: Segment = { ᱣ: 0, '': 0, ᱶ: 0.2 };
 const OPTIONAL_Y_GLIDE: Segment = { '': 0, ᱭ: 0.5 };
 const NASAL_GLIDE: Segment = { ᱭ: 0, ᱣ: 0, '': 0 };
 const NASAL_WA: Segment = { ᱶᱟ: 0, ᱸᱣᱟᱸ: 0, ᱸᱣᱟ: 0.5, ᱣᱟᱸ: 0.5, ᱣᱟ: 2 };
@@ -40,16 +46,16 @@ export const SCHOLARLY_VOWELS: VowelSegments = {
 export function createVowelRules(vowels: VowelSegments): SpellingRule[] {
   const { a, ạ, o, ɔ, e, i, u } = vowels;
   return [
-    ['aạäɔou~', 'ea', ANY, { ᱭ: 0, ᱮᱭ: 3, ᱮ: 3 }, a],
-    ['aạäɔou~', 'e', ANY, { ᱭ: 0, ᱭᱮ: 2, ᱮ: 2, ᱤ: 4 }],
-    ['aạä~', 'oa', ANY, { ᱣ: 0, ᱶ: 0.5, ᱚᱣ: 4 }, a],
-    ['aạäe~', 'o', ANY, { ᱣ: 0, ᱶ: 0.2, ᱣᱚ: 2, ᱭᱚ: 2, ᱚ: 2, ᱳ: 3, ᱩ: 3 }],
+    ['aạɔou~', 'ea', ANY, { ᱭ: 0, ᱮᱭ: 3, ᱮ: 3 }, a],
+    ['aạɔou~', 'e', ANY, { ᱭ: 0, ᱭᱮ: 2, ᱮ: 2, ᱤ: 4 }],
+    ['aạ~', 'oa', ANY, { ᱣ: 0, ᱶ: 0.5, ᱚᱣ: 4 }, a],
+    ['aạe~', 'o', ANY, { ᱣ: 0, ᱶ: 0.2, ᱣᱚ: 2, ᱭᱚ: 2, ᱚ: 2, ᱳ: 3, ᱩ: 3 }],
     ['ạ', 'u', ANY, { ᱣ: 0, ᱩ: 0, ᱶ: 0.5 }],
-    ['aä', 'u', ANY, { ᱩ: 0, ᱣ: 0.5, ᱶ: 2 }],
+    ['a', 'u', ANY, { ᱩ: 0, ᱣ: 0.5, ᱶ: 2 }],
     ['i', 'u', ANY, { ᱩ: 0, ᱣ: 0.5, ᱭᱩ: 1 }],
-    ['aạäoɔeu', 'i', 'kctp', { ᱭᱤ: 0, ᱤ: 0.5, ᱭ: 0.5 }],
+    ['aạoɔeu', 'i', 'kctp', { ᱭᱤ: 0, ᱤ: 0.5, ᱭ: 0.5 }],
     ['ạu', 'i', ANY, { ᱭ: 0, ᱤ: 0, ᱭᱤ: 0.5 }],
-    ['aäoɔe~', 'i', ANY, { ᱭ: 0, ᱤ: 0, ᱭᱤ: 0.5 }],
+    ['aoɔe~', 'i', ANY, { ᱭ: 0, ᱤ: 0, ᱭᱤ: 0.5 }],
     ['ie', 'a', ANY, Y_GLIDE, a],
     ['ie', 'ạ', ANY, Y_GLIDE, ạ],
     ['i', 'o', ANY, Y_GLIDE, o],
@@ -163,3 +169,8 @@ export function createConsonantRules(): SpellingRule[] {
     [VOWEL, '’', ANY, { '': 0, ᱜ: 1, ᱜᱼ: 1 }],
   ];
 }
+
+export const segmentScholarlyLatin = createSegmenter(() => [
+  ...createVowelRules(SCHOLARLY_VOWELS),
+  ...createConsonantRules(),
+]);

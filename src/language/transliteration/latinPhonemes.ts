@@ -1,13 +1,7 @@
-import { createEverydayRules } from './rules/everydayRules';
-import {
-  createConsonantRules,
-  createVowelRules,
-  SCHOLARLY_VOWELS,
-} from './rules/scholarlyRules';
-import { createSegmenter, type Segment } from './segments';
+import { applyReplacements, type Replacement } from './replacements';
 
 /** Applied in order to lowercase NFKD text. */
-const NOTATION_REPLACEMENTS: ReadonlyArray<[RegExp, string]> = [
+const NOTATION_REPLACEMENTS: Replacement[] = [
   [/[\u0313\u0315'ʼ˺]/g, '’'],
   [/([kctp])\u0301/g, '$1’'],
   [/ʔ/g, 'k’'],
@@ -45,30 +39,18 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
 
 /** Returns `word` in the notation of the rules. Other accents are dropped. */
 export function convertLatinToPhonemes(word: string): string {
-  return NOTATION_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+  return applyReplacements(
     word.normalize('NFKD').toLowerCase(),
+    NOTATION_REPLACEMENTS,
   ).replace(/[^a-z]/g, letter => ASCII_EQUIVALENTS[letter] ?? letter);
 }
 
+/** An acute on a vowel does not count: English has it in café. */
 export function hasSantaliDiacritics(word: string): boolean {
   return /[\u0301\u0303\u0307\u0313\u0315\u0320\u0323\u0331ɔəŋɖɲɳɽʈʔ˺]/.test(
     word
       .normalize('NFD')
       .toLowerCase()
       .replace(/[aeiou]\u0301/g, ''),
-  );
-}
-
-export const segmentScholarlyLatin = createSegmenter(() => [
-  ...createVowelRules(SCHOLARLY_VOWELS),
-  ...createConsonantRules(),
-]);
-
-const segmentEverydayPhonemes = createSegmenter(createEverydayRules);
-
-export function segmentEverydayLatin(phonemes: string): Segment[] {
-  return segmentEverydayPhonemes(
-    phonemes.replace(/(^|[^a])a(?=[^aeiou]*[iu])/g, '$1ä'),
   );
 }
