@@ -266,7 +266,9 @@ function listSamples<Message extends { type: string }>(
   return types
     .filter(type => isIncluded(table[type].hosts))
     .flatMap(type =>
-      table[type].samples.map(sample => ({ type, ...sample } as Message)),
+      table[type].samples.map(
+        sample => ({ type, ...sample } as unknown as Message),
+      ),
     );
 }
 

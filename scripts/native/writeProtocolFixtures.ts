@@ -17,6 +17,7 @@ import {
   getIgnoredCommandSamples,
   type HostName,
 } from './protocolSamples';
+import { recordSession } from './recordSession';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build');
 
@@ -27,10 +28,22 @@ interface HostFixtures {
   constants: object;
 }
 
+/** Returns the engine's commands, with one of each kind: the same type, layer and item count. */
+function recordDistinctCommands(host: HostName): EngineCommand[] {
+  const commands = recordSession(host).flatMap(recorded => recorded.commands);
+  const getKind = (command: EngineCommand): string =>
+    command.type === 'draw'
+      ? `${command.layer}:${command.items.length}`
+      : command.type;
+  return [
+    ...new Map(commands.map(command => [getKind(command), command])).values(),
+  ];
+}
+
 function createFixtures(host: HostName): HostFixtures {
   return {
     events: getEventSamples(host),
-    commands: getCommandSamples(host),
+    commands: [...recordDistinctCommands(host), ...getCommandSamples(host)],
     ignoredCommands: getIgnoredCommandSamples(host),
     constants: {
       MAX_TEXT_BEFORE_LENGTH,
