@@ -17,6 +17,7 @@ import {
 import type { FieldBehaviour } from './driver/simulatedField';
 import {
   createSimulatedHost,
+  type EventObserver,
   type SimulatedHost,
 } from './driver/simulatedHost';
 import { createTouchActions, type TouchActions } from './driver/touchActions';
@@ -29,6 +30,7 @@ export interface KeyboardDriverOptions {
   settings?: Partial<Settings>;
   environment?: Partial<Environment>;
   behaviour?: FieldBehaviour;
+  onEvent?: EventObserver;
 }
 
 export interface KeyboardDriver extends TouchActions {
@@ -76,6 +78,7 @@ export function createKeyboardDriver(
   const host = createSimulatedHost(
     environment.platform,
     options.behaviour ?? {},
+    options.onEvent,
   );
   const actions = createTouchActions(host);
   const settingsService = createSettingsService(

@@ -42,9 +42,12 @@ export function createSimulatedField(
 
   function readContext(): TextContext {
     const context = getTextContext(readableBuffer);
-    const text = behaviour.isTextUnreadable
-      ? { ...context, textBefore: null, textAfter: null }
-      : context;
+    // An iOS host can tell an empty field from an unreadable one.
+    const isKnownEmpty = platform === 'ios' && readableBuffer.text === '';
+    const text =
+      behaviour.isTextUnreadable && !isKnownEmpty
+        ? { ...context, textBefore: null, textAfter: null }
+        : context;
     return platform === 'ios'
       ? { ...text, selectionStart: null, selectionEnd: null }
       : text;

@@ -24,6 +24,13 @@ export type Layer = Pick<DrawCommand, 'items' | 'nodes'>;
 /** An event sent from the listener is delivered after the current commands have run. */
 export type CommandListener = (command: EngineCommand) => void;
 
+/** Observes each event and its reply, before the commands run. */
+export type EventObserver = (
+  event: EngineEvent,
+  timeMs: number,
+  commands: EngineCommand[],
+) => void;
+
 export interface SimulatedHost {
   readonly stores: Record<KeyboardStoreName, MemoryStore>;
   readonly clock: VirtualClock;
@@ -42,6 +49,7 @@ const EMPTY_LAYER: Layer = { items: [], nodes: [] };
 export function createSimulatedHost(
   platform: Environment['platform'],
   behaviour: FieldBehaviour,
+  onEvent?: EventObserver,
 ): SimulatedHost {
   const stores = {
     settings: createMemoryStore(),
@@ -73,7 +81,9 @@ export function createSimulatedHost(
     isDispatching = true;
     try {
       for (let next = eventQueue.shift(); next; next = eventQueue.shift()) {
-        runCommands(engine.handleEvent(next, clock.timeMs));
+        const commands = engine.handleEvent(next, clock.timeMs);
+        onEvent?.(next, clock.timeMs, commands);
+        runCommands(commands);
       }
     } finally {
       isDispatching = false;

@@ -194,6 +194,5 @@ function refillTextBefore(state: KeyboardState): void {
 function rereadText(state: KeyboardState): void {
   if (state.field.kind !== 'terminal') {
     state.mirror.expectUnknownEdit();
-    state.mirror.verifyText();
   }
 }

@@ -141,7 +141,7 @@ export function createTextMirror(output: CommandOutput): TextMirror {
       scheduleVerification();
     },
     expectUnknownEdit(): void {
-      unconfirmed = [];
+      requestRead('verification');
       scheduleVerification();
     },
     verifyText: () => requestRead('verification'),

@@ -13,17 +13,6 @@ export type FieldClassifier = (event: ShowEvent) => FieldProfile;
 export function createFieldClassifier(): FieldClassifier {
   let secretField: AndroidField | null = null;
 
-  function isRevealedSecret(field: AndroidField, event: ShowEvent): boolean {
-    const hasText = Boolean(
-      event.context.textBefore || event.context.textAfter,
-    );
-    return (
-      field.packageName === secretField?.packageName &&
-      field.fieldId === secretField.fieldId &&
-      (event.isRestart || hasText || hasUniqueId(field))
-    );
-  }
-
   return event => {
     const { field } = event;
     if (field.platform === 'ios') {
@@ -34,7 +23,7 @@ export function createFieldClassifier(): FieldClassifier {
       secretField = field;
       return profile;
     }
-    if (!isRevealedSecret(field, event)) {
+    if (!secretField || !isSameField(secretField, field, event)) {
       secretField = null;
       return profile;
     }
@@ -47,4 +36,23 @@ export function createFieldClassifier(): FieldClassifier {
       enterKey: profile.enterKey,
     };
   };
+}
+
+function isSameField(
+  secretField: AndroidField,
+  field: AndroidField,
+  { isRestart, context }: ShowEvent,
+): boolean {
+  if (
+    field.packageName !== secretField.packageName ||
+    field.fieldId !== secretField.fieldId
+  ) {
+    return false;
+  }
+  // All fields of a web, Compose or Flutter screen share one id, and moving
+  // between them is a restart too, so no single sign is enough there.
+  const hasText = Boolean(context.textBefore || context.textAfter);
+  const hasSameOptions = field.imeOptions === secretField.imeOptions;
+  const signs = [isRestart, hasText, hasSameOptions].filter(Boolean);
+  return hasUniqueId(field) || signs.length >= 2;
 }

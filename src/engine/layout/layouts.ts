@@ -126,21 +126,21 @@ function getAlternatePage(options: LayoutOptions): PageName {
 }
 
 function getPadRows(rows: string[], options: LayoutOptions): Key[][] {
-  const cornerKey = options.needsNextKeyboardKey
-    ? '{nextKeyboard}'
-    : '{letters}';
-  return rows.map(row =>
-    row
-      .replace('{letters}', cornerKey)
-      .split(' ')
-      .map((token, index) => {
-        const isOuter = index === 0 || index === pads.columnWidths.length - 1;
-        const key = parseKey(token, null, isOuter);
-        const width = pads.columnWidths[index];
-        return key.type === 'character'
-          ? { ...key, width, variants: [] }
-          : { ...key, width };
-      }),
+  const tokenRows = rows.map(row => row.split(' '));
+  if (options.needsNextKeyboardKey) {
+    // iOS expects its key at the bottom left, so the letters key moves to the top.
+    tokenRows[0][0] = '{letters}';
+    tokenRows[tokenRows.length - 1][0] = '{nextKeyboard}';
+  }
+  return tokenRows.map(tokens =>
+    tokens.map((token, index) => {
+      const isOuter = index === 0 || index === tokens.length - 1;
+      const key = parseKey(token, null, isOuter);
+      const width = pads.columnWidths[index];
+      return key.type === 'character'
+        ? { ...key, width, variants: [] }
+        : { ...key, width };
+    }),
   );
 }
 

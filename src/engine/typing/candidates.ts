@@ -1,15 +1,18 @@
+import { MARKS } from '../../language/olChiki';
 import {
   canMoveCursorByOffset,
   moveCursorOver,
   replaceSuffix,
 } from '../editing/edits';
-import { getLeadingLetters } from '../editing/textUnits';
+import { getLeadingLetters, startsWithLetter } from '../editing/textUnits';
 import type { Prediction } from '../prediction/types';
 import type { KeyboardState } from '../state/keyboardState';
 import { learnFromText, settleLastEdit } from './learning';
 import { convertToUpperCase, updateShift } from './shift';
 
 const NO_PREDICTION: Prediction = { typedText: '', candidates: [] };
+/** No space precedes these. ᱾ is not among them: it is written after a space. */
+const CLOSING_PUNCTUATION = new Set(".,?!:;)]}…”’'");
 
 export function canSuggest({ field, settings }: KeyboardState): boolean {
   return field.allowsSuggestions && settings.prediction;
@@ -53,17 +56,38 @@ export function selectCandidate(state: KeyboardState, word: string): void {
   const { typedText } = getPrediction(state);
   settleLastEdit(state);
   const replacedText = typedText + skipRestOfWord(state, typedText);
-  // An existing space after the word is reused.
-  if (state.mirror.snapshot.textAfter[0] === ' ' && replacedText !== '') {
+  const nextCharacter = state.mirror.snapshot.textAfter.charAt(0);
+  const isBeforePunctuation = CLOSING_PUNCTUATION.has(nextCharacter);
+  if (isBeforePunctuation) {
     replaceSuffix(state, replacedText, word);
-    skipOrInsertSpace(state);
+  } else if (nextCharacter === ' ' && canMoveCursorByOffset(state)) {
+    replaceSuffix(state, replacedText, word);
+    moveCursorOver(state, ' ', 1);
   } else {
     replaceSuffix(state, replacedText, word + ' ');
   }
-  learnFromText(state, state.mirror.snapshot.textBefore);
+  learnFromText(state, state.mirror.snapshot.textBefore.trimEnd() + ' ');
   state.typedLetterCount = 0;
-  state.lastEdit = { type: 'candidate' };
+  state.lastEdit = isBeforePunctuation ? null : { type: 'candidate' };
   updateShift(state);
+}
+
+/** Call before typing `text`: a mark or closing punctuation joins the selected word. */
+export function joinToCandidate(state: KeyboardState, text: string): void {
+  const { textBefore, textAfter } = state.mirror.snapshot;
+  if (
+    state.lastEdit?.type !== 'candidate' ||
+    !textBefore.endsWith(' ') ||
+    !(CLOSING_PUNCTUATION.has(text) || MARKS.includes(text))
+  ) {
+    return;
+  }
+  // In front of another word, the space is still needed.
+  if (startsWithLetter(textAfter) && canMoveCursorByOffset(state)) {
+    moveCursorOver(state, ' ', -1);
+  } else {
+    replaceSuffix(state, ' ', '');
+  }
 }
 
 /**
@@ -78,12 +102,4 @@ function skipRestOfWord(state: KeyboardState, typedText: string): string {
   }
   moveCursorOver(state, rest, 1);
   return rest;
-}
-
-function skipOrInsertSpace(state: KeyboardState): void {
-  if (canMoveCursorByOffset(state)) {
-    moveCursorOver(state, ' ', 1);
-  } else {
-    replaceSuffix(state, '', ' ');
-  }
 }

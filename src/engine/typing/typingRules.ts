@@ -1,7 +1,6 @@
 /** What the character, space, backspace and enter keys do to the text. */
 import {
   GAAHLAA_TTUDDAAG,
-  MARKS,
   MU_GAAHLAA_TTUDDAAG,
   MU_TTUDDAG,
   MUCAAD,
@@ -16,6 +15,7 @@ import {
 import { startsWithLetter } from '../editing/textUnits';
 import type { Direction } from '../panels/actions';
 import type { KeyboardState } from '../state/keyboardState';
+import { joinToCandidate } from './candidates';
 import { learnFromText, leaveWord, settleLastEdit } from './learning';
 import {
   continuesRomanWord,
@@ -26,8 +26,6 @@ import { updateShift } from './shift';
 
 const DOUBLE_SPACE_TIMEOUT_MS = 1000;
 
-/** These replace the space after a selected candidate. ᱾ is written after a space. */
-const JOINING_CHARACTERS = new Set([...MARKS, ...'.,?!:;)]}…”’']);
 const COMPLEMENTARY_MARKS: Record<string, string | undefined> = {
   [MU_TTUDDAG]: GAAHLAA_TTUDDAAG,
   [GAAHLAA_TTUDDAAG]: MU_TTUDDAG,
@@ -41,9 +39,7 @@ const SENTENCE_FINAL_SYMBOL =
 export function typeText(state: KeyboardState, text: string): void {
   const isLetter = isWordCharacter(state, text);
   if (isLetter || !convertRomanWord(state, text)) {
-    if (state.lastEdit?.type === 'candidate' && JOINING_CHARACTERS.has(text)) {
-      replaceSuffix(state, ' ', '');
-    }
+    joinToCandidate(state, text);
     settleLastEdit(state);
     insertComposedText(state, text);
     recordTypedText(state, text, isLetter);

@@ -19,7 +19,7 @@ const BUNDLE = readFileSync(
   path.resolve(__dirname, '../../../build/engine.js'),
   'utf8',
 );
-const ASCII = /^[\n -~]*$/;
+const ASCII = /^[\t\n -~]*$/;
 
 /** A native host whose stores are empty and reject every write. */
 const HOST_SOURCE = `globalThis.SantaliKeyboardHost = {

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createKeyboardDriver } from '../../../dev/headless/keyboardDriver';
 import {
   createIosDriver,
@@ -49,6 +51,55 @@ describe.each(Object.entries(HOSTS))('a %s host', (_name, createDriver) => {
     }
     driver.selectSuggestion(driver.getSuggestions().indexOf('ᱡᱚᱦᱟᱨ'));
     expect(driver.getText()).toBe('ᱡᱚᱦᱟᱨ ');
+  });
+
+  test('keeps up after a backspace in an empty field', () => {
+    const driver = createDriver({});
+    driver.typeText('ᱚ');
+    ['backspace', 'backspace', 'key:ᱟ', 'space', 'key:ᱸ', 'backspace'].forEach(
+      driver.tap,
+    );
+    expect(driver.getText()).toBe('ᱟ ');
+  });
+
+  test('ends with the same text as a prompt host, whatever is typed', () => {
+    const nodeId = fc.constantFrom(
+      'key:a',
+      'key:m',
+      'key:,',
+      'space',
+      'backspace',
+      'backspace',
+      'enter',
+      'candidate:0',
+    );
+    const step = fc.tuple(nodeId, fc.constantFrom(100, 100, 100, 450, 1200));
+    const layout = fc.constantFrom('english', 'roman');
+
+    function runSteps(driver, steps) {
+      for (const [id, pauseMs] of steps) {
+        driver.host.clock.advance(pauseMs);
+        driver.host.sendEvent({
+          type: 'activate',
+          nodeId: id,
+          isLongPress: false,
+        });
+      }
+      return driver.getText();
+    }
+
+    fc.assert(
+      fc.property(
+        layout,
+        fc.array(step, { maxLength: 20, size: 'max' }),
+        (layoutName, steps) => {
+          expect(runSteps(createDriver({ layout: layoutName }), steps)).toBe(
+            runSteps(createKeyboardDriver({ layout: layoutName }), steps),
+          );
+        },
+      ),
+      { seed: 1925, numRuns: 20 },
+    );
   });
 
   test('converts Roman words', () => {

@@ -52,6 +52,15 @@ test.each([
   },
 );
 
+test('a pad with the next-keyboard key still leads to the letters', () => {
+  const driver = createIosDriver({
+    fieldKind: createIosField({ textContentType: 'one-time-code' }),
+    environment: { needsNextKeyboardKey: true },
+  });
+  driver.typeText('4K7');
+  expect(driver.getText()).toBe('4K7');
+});
+
 test('there is no next-keyboard key where iOS has its own', () => {
   expect(createIosDriver().hasNode('nextKeyboard')).toBe(false);
 });

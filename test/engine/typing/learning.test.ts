@@ -1,3 +1,4 @@
+import { FIELD_PRESETS } from '../../../dev/headless/fieldPresets';
 import { createKeyboardDriver } from '../../../dev/headless/keyboardDriver';
 import { INPUT_TYPE } from '../../../src/engine/fields/androidFlags';
 import { createAndroidField } from '../../../src/engine/host/appFields';
@@ -76,6 +77,22 @@ describe('a password field that the host reveals', () => {
     driver.typeText('ret word ');
     expect(driver.getSuggestions()).toEqual([]);
     expect(getLearningWrites(driver)).toEqual([]);
+  });
+
+  test('in a view that holds many fields still stores nothing', () => {
+    const driver = createKeyboardDriver({ fieldKind: FIELD_PRESETS.password });
+    driver.reconfigureField({
+      ...FIELD_PRESETS.password,
+      inputType: classText,
+    });
+    driver.typeText('secret word ');
+    expect(getLearningWrites(driver)).toEqual([]);
+  });
+
+  test('does not make a chat field in the same view private', () => {
+    const driver = createKeyboardDriver({ fieldKind: FIELD_PRESETS.password });
+    driver.reconfigureField(FIELD_PRESETS.text);
+    expect(driver.getSuggestions()).toHaveLength(3);
   });
 
   test('does not make the next field of the same web page private', () => {
