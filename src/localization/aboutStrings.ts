@@ -26,9 +26,9 @@ export const aboutStrings = defineStrings({
         text: 'Uninstalling the app removes your notes, lessons and learned words. To keep a copy of your notes, use “Share all notes”.',
       },
     },
-    translation: 'Santali text',
+    translation: 'Santali translation',
     translationNote:
-      'The Santali text in this app was written by an AI model, and no Santali speaker has reviewed it. It may contain mistakes.',
+      'This app’s Santali interface was translated by an AI model, and no Santali speaker has reviewed it. It may contain mistakes.',
     credits: 'Credits and licences',
     creditsIntroduction:
       'This keyboard is built on the work of these people. Our word and dictionary tables are derived from their data and shared under CC BY-SA 4.0.',
@@ -42,7 +42,7 @@ export const aboutStrings = defineStrings({
     about: 'ᱵᱟᱵᱚᱛ',
     aboutAndPrivacy: 'ᱵᱟᱵᱚᱛ ᱟᱨ ᱩᱠᱩ ᱱᱤᱛᱤ',
     version: version => `ᱵᱷᱟᱹᱨᱥᱚᱱ ${localizeDigits(version, 'sat')}`,
-    tagline: 'ᱯᱩᱭᱥᱟᱹ ᱵᱟᱝ ᱞᱟᱜᱟᱜᱼᱟ ᱾ ᱵᱤᱜᱽᱭᱟᱯᱚᱱ ᱟᱨ ᱮᱠᱟᱣᱩᱱᱴ ᱵᱟᱹᱱᱩᱜᱼᱟ ᱾',
+    tagline: 'ᱯᱩᱭᱥᱟᱹ ᱵᱟᱝ ᱞᱟᱜᱟᱜᱼᱟ ᱾ ᱯᱨᱚᱪᱟᱨ ᱟᱨ ᱮᱠᱟᱣᱩᱱᱴ ᱵᱟᱹᱱᱩᱜᱼᱟ ᱾',
     privacy: 'ᱩᱠᱩ ᱱᱤᱛᱤ',
     privacyPoints: {
       typing: {

@@ -12,7 +12,7 @@ export const settingsStrings = defineStrings({
     fullAccessNote:
       'Sound and vibration work only if you allow Full Access for this keyboard in iOS Settings. Typing and suggestions work without it.',
     prediction: 'Word prediction',
-    predictionHint: 'Suggests words and learns yours',
+    predictionHint: 'Learns the words you use',
     clearWords: 'Clear learned words',
     clearWordsTitle: 'Clear learned words?',
     clearWordsMessage: {
@@ -27,6 +27,7 @@ export const settingsStrings = defineStrings({
     },
     clearWordsFailed: 'Couldn’t clear the words. Try again.',
     voice: 'Voice input',
+    santali: 'Santali',
     transliterateVoice: 'Write in Ol Chiki',
     transliterateVoiceHint: 'For Hindi, Bengali, Odia and English speech',
     arrangement: 'Ol Chiki keys',
@@ -49,7 +50,7 @@ export const settingsStrings = defineStrings({
     fullAccessNote:
       'ᱥᱟᱰᱮ ᱟᱨ ᱦᱤᱞᱟᱹᱣ ᱞᱟᱹᱜᱤᱫ iOS ᱥᱟᱡᱟᱣ ᱨᱮ ᱱᱚᱣᱟ ᱠᱤᱵᱚᱰ ᱨᱮᱭᱟᱜ Full Access ᱪᱟᱹᱞᱩ ᱢᱮ ᱾ ᱚᱱᱟ ᱵᱮᱜᱚᱨ ᱦᱚᱸ ᱚᱞ ᱜᱟᱱᱚᱜᱼᱟ ᱾',
     prediction: 'ᱟᱹᱲᱟᱹ ᱵᱟᱛᱟᱣ',
-    predictionHint: 'ᱟᱹᱲᱟᱹ ᱩᱫᱩᱜᱟ, ᱟᱢᱟᱜ ᱟᱹᱲᱟᱹ ᱪᱮᱫᱟ',
+    predictionHint: 'ᱟᱢᱟᱜ ᱟᱹᱲᱟᱹ ᱠᱚ ᱪᱮᱫᱟ',
     clearWords: 'ᱪᱮᱫ ᱟᱠᱟᱱ ᱟᱹᱲᱟᱹ ᱢᱮᱴᱟᱣ ᱢᱮ',
     clearWordsTitle: 'ᱪᱮᱫ ᱟᱠᱟᱱ ᱟᱹᱲᱟᱹ ᱮᱢ ᱢᱮᱴᱟᱣᱟ?',
     clearWordsMessage: {
@@ -64,6 +65,7 @@ export const settingsStrings = defineStrings({
     },
     clearWordsFailed: 'ᱟᱹᱲᱟᱹ ᱵᱟᱝ ᱢᱮᱴᱟᱣ ᱞᱮᱱᱟ ᱾ ᱫᱩᱦᱲᱟᱹ ᱠᱩᱨᱩᱢᱩᱴᱩᱭ ᱢᱮ ᱾',
     voice: 'ᱨᱚᱲ ᱛᱮ ᱚᱞ',
+    santali: 'ᱥᱟᱱᱛᱟᱲᱤ',
     transliterateVoice: 'ᱚᱞ ᱪᱤᱠᱤ ᱛᱮ ᱚᱞ ᱢᱮ',
     transliterateVoiceHint: 'ᱦᱤᱱᱫᱤ, ᱵᱟᱝᱞᱟ, ᱳᱰᱤᱭᱟ ᱟᱨ ᱤᱝᱨᱟᱡᱤ ᱨᱚᱲ ᱞᱟᱹᱜᱤᱫ',
     arrangement: 'ᱚᱞ ᱪᱤᱠᱤ ᱵᱚᱴᱚᱱ',

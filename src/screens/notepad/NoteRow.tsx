@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
@@ -37,6 +37,7 @@ export const NoteRow = memo(function NoteRowView({
   const { tw } = useTheme();
   const strings = useStrings(notepadStrings);
   const language = useUiLanguage();
+  const [isSwiping, setIsSwiping] = useState(false);
   const { title, preview } = summarizeNote(note, searchTerms);
   const date = formatRecentDate(
     new Date(note.updatedAt),
@@ -73,6 +74,8 @@ export const NoteRow = memo(function NoteRowView({
       rightThreshold={DELETE_SWIPE_DISTANCE_DP}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => onDelete(note.id)}
     >
       <Card style={tw`mx-4 my-1.5`}>
@@ -80,7 +83,8 @@ export const NoteRow = memo(function NoteRowView({
           aria-label={[title, preview, date].filter(Boolean).join(', ')}
           accessibilityActions={[{ name: 'delete', label: strings.delete }]}
           onAccessibilityAction={() => onDelete(note.id)}
-          onPress={() => onOpen(note.id)}
+          // Releasing a swipe that springs back is not a press.
+          onPress={isSwiping ? undefined : () => onOpen(note.id)}
           style={tw`justify-center gap-0.5 px-4 py-3.5`}
         >
           <View style={tw`flex-row items-center gap-3`}>

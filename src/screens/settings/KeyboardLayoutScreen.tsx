@@ -47,6 +47,12 @@ export function KeyboardLayoutScreen({
       <ScreenHeader title={strings.layout} onBack={navigation.goBack} />
       <ScrollView persistentScrollbar>
         <Card style={tw`mx-4 mb-3`}>
+          <SwitchRow
+            settingName="highContrast"
+            icon="contrast"
+            label={strings.highContrast}
+          />
+          <Divider />
           <View style={tw`gap-2 px-4 py-3`}>
             <LabeledSegments
               settingName="olChikiArrangement"
@@ -64,12 +70,6 @@ export function KeyboardLayoutScreen({
               labels={strings.oneHandedModes}
             />
           </View>
-          <Divider />
-          <SwitchRow
-            settingName="highContrast"
-            icon="contrast"
-            label={strings.highContrast}
-          />
         </Card>
         {!isPreviewFixed && <KeyboardPreview />}
       </ScrollView>

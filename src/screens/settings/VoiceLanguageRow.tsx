@@ -10,6 +10,7 @@ import { SETTING_OPTIONS, type VoiceLanguage } from '../../engine/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { commonStrings } from '../../localization/commonStrings';
+import { settingsStrings } from '../../localization/settingsStrings';
 import { voiceStrings } from '../../localization/voiceStrings';
 import { SettingRow } from './SettingRow';
 
@@ -18,6 +19,9 @@ export function VoiceLanguageRow(): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(voiceStrings);
   const { cancel } = useStrings(commonStrings);
+  const { santali } = useStrings(settingsStrings);
+  // The keyboard's chip is always in Ol Chiki, which an English screen reader cannot speak.
+  const languageNames = { ...strings.languages, sat: santali };
   const { voiceLanguage } = useSettings();
   const updateSettings = useUpdateSettings();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -32,7 +36,7 @@ export function VoiceLanguageRow(): ReactElement {
       <SettingRow
         icon="mic"
         label={strings.languageLabel}
-        detail={strings.languages[voiceLanguage]}
+        detail={languageNames[voiceLanguage]}
         onPress={() => setIsChoosing(true)}
       />
       <Dialog
@@ -50,7 +54,7 @@ export function VoiceLanguageRow(): ReactElement {
               key={language}
               role="radio"
               aria-checked={language === voiceLanguage}
-              label={strings.languages[language]}
+              label={languageNames[language]}
               onPress={() => selectLanguage(language)}
               accessory={
                 language === voiceLanguage ? (

@@ -38,15 +38,16 @@ it.each([
   async (role, name, expectedSettings) => {
     const device = await openSettings();
     await pressButton(/^Layout and size/);
-    const getLetterStyle = () =>
-      screen.getByText('ᱚ', { includeHiddenElements: true }).props.style;
-    const getLetterFrame = () => screen.getByTestId('key:key:ᱚ').props.style;
-    const previousLook = [getLetterStyle(), getLetterFrame()];
+    const getLetterStyles = () => [
+      screen.getByText('ᱛ', { includeHiddenElements: true }).props.style,
+      screen.getByTestId('key:key:ᱛ').props.style,
+    ];
+    const previousStyles = getLetterStyles();
     pressControl(role, name);
     expect(readSettings(device.stores.settings)).toMatchObject(
       expectedSettings,
     );
-    expect([getLetterStyle(), getLetterFrame()]).not.toEqual(previousLook);
+    expect(getLetterStyles()).not.toEqual(previousStyles);
   },
 );
 
