@@ -48,6 +48,10 @@ const OPEN_MENU: Step = { hold: 'globe', isReleased: true };
 
 export const SCENES: Scene[] = [
   createScene('ol-chiki', JOH),
+  createScene(
+    'long-words',
+    [...'ᱦᱤᱡᱩᱜᱼᱟᱠ'].map(text => `key:${text}`),
+  ),
   createScene('variants', [{ hold: 'key:ᱟ' }]),
   createScene('key-preview', [{ hold: 'key:ᱨ' }]),
   createScene('phonetic', JOH, {

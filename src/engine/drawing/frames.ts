@@ -9,6 +9,10 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(value, maximum));
 }
 
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 /**
  * Rounds the edges to whole dp: adjacent frames leave no gap, and QuickJS
  * serializes integers several times faster than fractions.

@@ -1,4 +1,4 @@
-import { createFrame, insetFrame } from '../drawing/frames';
+import { createFrame, insetFrame, sum } from '../drawing/frames';
 import type { Frame } from '../protocol';
 import type { Key } from './layouts';
 
@@ -61,8 +61,4 @@ function resolveWidths(row: Key[]): number[] {
   return row.map(
     key => key.width ?? (ROW_WIDTH_UNITS - fixedWidth) / flexibleCount,
   );
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

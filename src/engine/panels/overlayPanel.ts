@@ -2,8 +2,8 @@ import { drawButton, drawContent } from '../drawing/drawButton';
 import { EMPTY_PANEL, type Appearance, type Button, type Panel } from './panel';
 import { drawCard, positionAbove, type Popup } from './popups';
 
-const PREVIEW_EXTRA_WIDTH_DP = 14;
-const PREVIEW_LABEL_SCALE = 1.3;
+const PREVIEW_EXTRA_WIDTH_DP = 22;
+const PREVIEW_LABEL_SCALE = 1.35;
 
 /** The open popup, the pressed button, and the enlarged label above a pressed key. */
 export function createOverlayPanel(

@@ -1,5 +1,5 @@
 import { drawIcon, drawRectangle } from '../drawing/displayItems';
-import { getGridCell, insetFrame } from '../drawing/frames';
+import { createFrame, insetFrame, sum } from '../drawing/frames';
 import type { IconName } from '../drawing/icons';
 import { scaleLabel } from '../layout/geometry';
 import { CANDIDATE_COUNT } from '../prediction/types';
@@ -26,6 +26,8 @@ const ICON_BUTTON_WIDTH_DP = 42;
 const ICON_SIZE = 22;
 const LOCK_ICON_SIZE = 16;
 const CANDIDATE_SIZE = 18;
+/** Words up to this length get equal slots, so that the targets rarely move. */
+const SLOT_LETTER_COUNT = 8;
 const DIVIDER_INSET_DP = 10;
 const FACE_INSET_DP = 4;
 
@@ -47,11 +49,12 @@ export function createStripPanel(
 
   const iconWidth = scaleLabel(ICON_BUTTON_WIDTH_DP, geometry);
   const candidateArea = insetFrame(strip, iconWidth, 0);
+  const frames = getCandidateFrames(options.candidates, candidateArea);
   const buttons = options.candidates.map((word, index) =>
     createCandidateButton(
       word,
       index,
-      getGridCell(candidateArea, index, CANDIDATE_COUNT),
+      frames[index],
       options.canRemoveCandidates,
       appearance,
     ),
@@ -95,6 +98,18 @@ export function createStripPanel(
     );
   }
   return createPanel(buttons, palette, dividers);
+}
+
+/** A longer word gets a wider slot: its ending is often all that tells it from the others. */
+function getCandidateFrames(candidates: string[], area: Frame): Frame[] {
+  const weights = Array.from({ length: CANDIDATE_COUNT }, (_, index) =>
+    Math.max(SLOT_LETTER_COUNT, candidates[index]?.length ?? 0),
+  );
+  const unitWidth = area.width / sum(weights);
+  return weights.map((weight, index) => {
+    const x = area.x + sum(weights.slice(0, index)) * unitWidth;
+    return createFrame(x, area.y, weight * unitWidth, area.height);
+  });
 }
 
 function createCandidateButton(

@@ -29,7 +29,7 @@ export const PAGE_CAPTIONS = {
 /** Each language names itself, whatever the interface language. */
 const SPACE_CAPTIONS: Record<InputLanguage, string> = {
   olchiki: 'ᱥᱟᱱᱛᱟᱲᱤ',
-  roman: 'Santali · ᱥᱟᱱᱛᱟᱲᱤ',
+  roman: 'Roman Santali',
   english: 'English',
 };
 const ENTER_ICONS: Record<EnterKind, IconName> = {
