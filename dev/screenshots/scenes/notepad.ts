@@ -84,6 +84,11 @@ export const SCENES: Scene[] = [
   createScene('editor-typing', NO_NOTES, (page, strings) =>
     writeNote(page, strings, 'ᱥᱟᱹᱜᱩᱱ ᱥᱮᱛᱟᱜ\nᱡᱚ'),
   ),
+  createScene(
+    'editor-landscape',
+    { ...NO_NOTES, width: 740, height: 360 },
+    (page, strings) => writeNote(page, strings, 'ᱥᱟᱹᱜᱩᱱ ᱥᱮᱛᱟᱜ'),
+  ),
   createScene('editor-copied', WITH_NOTES, async (page, strings) => {
     await getButton(page, /^ᱥᱟᱹᱜᱩᱱ/).click();
     await getButton(page, strings.copy).click();

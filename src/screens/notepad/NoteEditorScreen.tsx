@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput';
 import { Button } from '../../components/Button';
@@ -24,7 +24,7 @@ import {
   createNoteDraft,
   MAX_NOTE_CHARACTER_COUNT,
 } from '../../services/notes/noteDraft';
-import { EditorFooter } from './EditorFooter';
+import { EditorStatus } from './EditorStatus';
 import { SaveFailureStrip } from './SaveFailureStrip';
 import { useNotesService } from './useNotesService';
 import { useShareText } from './useShareText';
@@ -45,9 +45,12 @@ export function NoteEditorScreen({
   const draftState = useObservable(draft.state);
   const { body, isBlank, wasInputLimited } = draftState;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { width, height } = useWindowDimensions();
+  // Above a landscape keyboard there is no height to spare for a footer or the setup strip.
+  const isLandscape = width > height;
 
   // The cleanup runs on every way of leaving: the button, the gesture and the back key.
-  useFocusEffect(useCallback(() => notesService.saveChanges, [notesService]));
+  useFocusEffect(useCallback(() => draft.close, [draft]));
 
   function copyNote(): void {
     clipboard.copyText(body);
@@ -63,6 +66,7 @@ export function NoteEditorScreen({
   return (
     <Screen hasBottomInset>
       <ScreenHeader onBack={navigation.goBack}>
+        {isLandscape && <EditorStatus draftState={draftState} />}
         <IconButton
           icon="copy-outline"
           label={strings.copy}
@@ -83,14 +87,21 @@ export function NoteEditorScreen({
           style={tw`shrink ml-2`}
         />
       </ScreenHeader>
-      <View style={tw`flex-1 gap-2 px-4`}>
-        <SetupStrip />
-        <SaveFailureStrip />
-        {wasInputLimited && (
-          <NoticeStrip
-            message={strings.limitReached(MAX_NOTE_CHARACTER_COUNT)}
-          />
-        )}
+      <View style={tw`flex-1 px-4`}>
+        {/* Long notices scroll, so that the field always keeps half of the space. */}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={tw`grow-0 max-h-1/2`}
+        >
+          <SaveFailureStrip style={tw`mb-2`} />
+          {wasInputLimited && (
+            <NoticeStrip
+              message={strings.limitReached(MAX_NOTE_CHARACTER_COUNT)}
+              style={tw`mb-2`}
+            />
+          )}
+          {!isLandscape && <SetupStrip style={tw`mb-2`} />}
+        </ScrollView>
         <Card style={tw`flex-1`}>
           <AppTextInput
             multiline
@@ -103,11 +114,13 @@ export function NoteEditorScreen({
             onSelectionChange={({ nativeEvent: { selection } }) =>
               draft.setSelection(selection.start, selection.end)
             }
-            style={tw`flex-1 p-4 text-[20px] leading-[30px]`}
+            style={tw`flex-1 px-4 py-${
+              isLandscape ? 1 : 3
+            } text-[20px] leading-[30px]`}
           />
         </Card>
       </View>
-      <EditorFooter draftState={draftState} />
+      {!isLandscape && <EditorStatus draftState={draftState} />}
       <ConfirmDialog
         isVisible={isConfirmingDelete}
         title={strings.deleteTitle}

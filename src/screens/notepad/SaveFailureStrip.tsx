@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { useStrings } from '../../context/LocalizationContext';
@@ -7,7 +8,11 @@ import { notepadStrings } from '../../localization/notepadStrings';
 import { useNotesService } from './useNotesService';
 
 /** Shows from a failed write until one succeeds. */
-export function SaveFailureStrip(): ReactElement | null {
+export function SaveFailureStrip({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const strings = useStrings(notepadStrings);
   const notesService = useNotesService();
   if (useObservable(notesService.saveStatus) !== 'failed') {
@@ -18,6 +23,7 @@ export function SaveFailureStrip(): ReactElement | null {
       tone="error"
       message={strings.saveFailed}
       action={{ label: strings.retry, onPress: notesService.saveChanges }}
+      style={style}
     />
   );
 }

@@ -46,25 +46,27 @@ export function AboutScreen({
     <Screen>
       <ScreenHeader title={strings.about} onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={tw`px-4 pb-6`}>
-        <Card style={tw`flex-row items-center gap-4 p-4`}>
-          <View
-            aria-hidden
-            style={tw`w-16 h-16 items-center justify-center rounded-card bg-primary`}
-          >
-            <AppText
-              size={38}
-              isBold
-              color="onPrimary"
-              allowFontScaling={false}
+        <Card style={tw`gap-3 p-4`}>
+          <View style={tw`flex-row items-center gap-4`}>
+            <View
+              aria-hidden
+              style={tw`w-16 h-16 items-center justify-center rounded-card bg-primary`}
             >
-              ᱚ
-            </AppText>
+              <AppText
+                size={38}
+                isBold
+                color="onPrimary"
+                allowFontScaling={false}
+              >
+                ᱚ
+              </AppText>
+            </View>
+            <View style={tw`flex-1`}>
+              <AppText variant="heading">{appName}</AppText>
+              <AppText variant="secondary">{strings.version(version)}</AppText>
+            </View>
           </View>
-          <View style={tw`flex-1`}>
-            <AppText variant="heading">{appName}</AppText>
-            <AppText variant="secondary">{strings.version(version)}</AppText>
-            <AppText variant="secondary">{strings.tagline}</AppText>
-          </View>
+          <AppText variant="secondary">{strings.tagline}</AppText>
         </Card>
 
         <SectionTitle title={strings.privacy} />

@@ -28,13 +28,16 @@ export interface NoteDraft {
   setSelection(start: number, end: number): void;
   /** Takes the field's whole text after an input. */
   changeText(text: string): void;
+  /** Saves now. A note that was emptied is discarded, and Undo restores it as it was opened. */
+  close(): void;
 }
 
 export function createNoteDraft(
   notesService: NotesService,
   noteId: string,
 ): NoteDraft {
-  const initialBody = notesService.getBody(noteId);
+  const openedNote = notesService.getNote(noteId);
+  const initialBody = openedNote?.body ?? '';
   const state = createObservable<DraftState>({
     ...countText(initialBody),
     body: initialBody,
@@ -47,6 +50,12 @@ export function createNoteDraft(
     state,
     setSelection(start, end) {
       selection = { start, end };
+    },
+    close() {
+      notesService.saveChanges();
+      if (openedNote && state.getValue().isBlank) {
+        notesService.startUndoPeriod(openedNote);
+      }
     },
     changeText(text) {
       const previous = state.getValue();

@@ -19,14 +19,16 @@ export interface NotesService {
   /** True from loading a damaged list until `dismissRecoveryNotice`. */
   hasRecoveryNotice: Observable<boolean>;
   dismissRecoveryNotice(): void;
-  /** Returns an empty string for a new note. */
-  getBody(noteId: string): string;
+  /** Returns null for a new or blank note. */
+  getNote(noteId: string): Note | null;
   /** Creates or changes a note and schedules a save. A blank `body` removes the note. */
   setBody(noteId: string, body: string): void;
   /** Deletes a note from storage at once, and holds it in `restorableNotes`. */
   deleteNote(noteId: string): void;
   /** The notes deleted within the last `UNDO_DURATION_MS`, earliest first. */
   restorableNotes: Observable<readonly Note[]>;
+  /** Adds a note that is no longer stored to `restorableNotes`. */
+  startUndoPeriod(note: Note): void;
   restoreNote(note: Note): void;
   /** Writes unsaved changes now. */
   saveChanges(): void;
@@ -80,6 +82,14 @@ export function createNotesService({
     }
   }
 
+  function startUndoPeriod(note: Note): void {
+    restorableNotes.setValue([...restorableNotes.getValue(), note]);
+    undoTimers.set(
+      note.id,
+      setTimeout(() => endUndoPeriod(note.id), UNDO_DURATION_MS),
+    );
+  }
+
   function endUndoPeriod(noteId: string): void {
     clearTimeout(undoTimers.get(noteId));
     undoTimers.delete(noteId);
@@ -100,8 +110,9 @@ export function createNotesService({
     hasRecoveryNotice,
     restorableNotes,
     saveChanges,
+    startUndoPeriod,
     dismissRecoveryNotice: () => hasRecoveryNotice.setValue(false),
-    getBody: noteId => notesById.get(noteId)?.body ?? '',
+    getNote: noteId => notesById.get(noteId) ?? null,
     setBody(noteId, body) {
       const now = new Date().toISOString();
       if (isBlankText(body)) {
@@ -117,11 +128,7 @@ export function createNotesService({
       if (note) {
         notesById.delete(noteId);
         writeNotes();
-        restorableNotes.setValue([...restorableNotes.getValue(), note]);
-        undoTimers.set(
-          noteId,
-          setTimeout(() => endUndoPeriod(noteId), UNDO_DURATION_MS),
-        );
+        startUndoPeriod(note);
       }
     },
     restoreNote(note) {

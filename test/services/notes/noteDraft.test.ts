@@ -41,14 +41,14 @@ it('cuts a long paste between two emoji', () => {
   const body = 'ᱚ'.repeat(LIMIT - 2);
   const { draft, service } = openDraft(body);
   draft.changeText(body + '🇮🇳👨‍👩‍👧👍🏽');
-  expect(service.getBody('a').slice(body.length)).toBe('🇮🇳👨‍👩‍👧');
+  expect(service.getNote('a').body.slice(body.length)).toBe('🇮🇳👨‍👩‍👧');
 });
 
 it('keeps the text after a long paste that begins like it', () => {
   const { draft, service } = openDraft('start ᱚᱞ end');
   draft.setSelection(6, 6);
   draft.changeText(`start ᱚ${'ᱛ'.repeat(LIMIT)}ᱚᱞ end`);
-  expect(service.getBody('a').replace(/ᱛ+/, '_')).toBe('start ᱚ_ᱚᱞ end');
+  expect(service.getNote('a').body.replace(/ᱛ+/, '_')).toBe('start ᱚ_ᱚᱞ end');
   expect(draft.state.getValue().characterCount).toBe(LIMIT);
 });
 
@@ -57,17 +57,27 @@ it('gives a paste the room of the selection that it replaces', () => {
   const { draft, service } = openDraft(`abc${rest}`);
   draft.setSelection(0, 3);
   draft.changeText(`12345${rest}`);
-  expect(service.getBody('a').slice(0, 4)).toBe('123ᱚ');
+  expect(service.getNote('a').body.slice(0, 4)).toBe('123ᱚ');
 });
 
 it('refuses a long input that did not happen at the selection', () => {
   const { draft, service } = openDraft('start end');
   draft.changeText(`start ${'ᱛ'.repeat(LIMIT)}end`);
-  expect(service.getBody('a')).toBe('start end');
+  expect(service.getNote('a').body).toBe('start end');
 });
 
 it('lets a stored note that is too long be shortened', () => {
   const { draft } = openDraft('ᱚ'.repeat(LIMIT + 10));
   draft.changeText('ᱚ'.repeat(LIMIT + 9));
   expect(draft.state.getValue().characterCount).toBe(LIMIT + 9);
+});
+
+it('offers Undo for a note that was emptied and closed', () => {
+  const { draft, service } = openDraft('ᱡᱚᱦᱟᱨ');
+  draft.changeText('');
+  draft.close();
+  expect(service.notes.getValue()).toEqual([]);
+  expect(service.restorableNotes.getValue()).toEqual([
+    createNote('a', 'ᱡᱚᱦᱟᱨ'),
+  ]);
 });
