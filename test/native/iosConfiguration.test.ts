@@ -8,6 +8,7 @@ import { SAMPLE_FIELDS } from '../../scripts/native/protocolSamples';
 import { classifyIosField } from '../../src/engine/fields/iosField';
 import type { IosField } from '../../src/engine/protocol';
 import { createDictationUrl } from '../../src/engine/voice/transcriptFile';
+import { keyboardStrings } from '../../src/localization/keyboardStrings';
 import { FONT_FAMILIES } from '../../src/styles/tokens';
 import {
   APP,
@@ -141,6 +142,15 @@ test.each([
 
   expect(classifyIosField(field).kind).toBe(kind);
 });
+
+test.each(Object.entries(keyboardStrings))(
+  'the fallback key has the label of the next-keyboard key in %s',
+  (_, { nextKeyboard }) => {
+    expect(readText('ios/Core/Sources/Host/HostLabels.swift')).toContain(
+      `nextKeyboard: "${nextKeyboard}"`,
+    );
+  },
+);
 
 test('the launch screen names assets of the catalog', () => {
   const { UIColorName, UIImageName } = appInfo.UILaunchScreen;
