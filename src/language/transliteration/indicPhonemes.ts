@@ -29,6 +29,7 @@ const SPECIAL_PHONEMES: Record<string, string> = {
   '\u200d': '',
   '∞': 'k’',
   '.': '*',
+  '-': '',
   ৰ: 'rə',
   ॱ: '',
 };

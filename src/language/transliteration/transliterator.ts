@@ -31,8 +31,11 @@ const [DEVANAGARI_RUN, BENGALI_RUN, ODIA_RUN] = [
   '\\u0980-\\u09e3\\u09f0\\u09f1\\u09fc\\u09fe',
   '\\u0b00-\\u0b63\\u0b71',
 ].map(letters => `[${letters}][${letters}\\u200c\\u200d]*`);
-/** Santali in Odia script adds ∞ for a checked ᱜ, and a period for ᱹ. */
-const INDIC_WORD = `${DEVANAGARI_RUN}|${BENGALI_RUN}|${ODIA_RUN}(?:[∞.]${ODIA_RUN})*∞?\\.?`;
+/**
+ * Santali in Odia script adds a period for ᱹ, ∞ for a checked ᱜ, and at times a
+ * hyphen before another checked consonant.
+ */
+const INDIC_WORD = `${DEVANAGARI_RUN}|${BENGALI_RUN}|${ODIA_RUN}(?:[∞.]${ODIA_RUN})*(?:∞|-[ଜଦବ]\\u0b4d(?!${ODIA_RUN}))?\\.?`;
 /** The digit of a keycap emoji stays. */
 const DIGIT = '[0-9०-९০-৯୦-୯０-９](?![\\ufe0f\\u20e3])';
 

@@ -148,6 +148,7 @@ describe('by rule, without a lexicon', () => {
       'ଦା∞ କା.ମି',
       'ᱫᱟᱜ ᱠᱟᱹᱢᱤ',
     ],
+    ['a hyphen before a checked consonant is dropped', 'sat', 'ମେ-ଦ୍', 'ᱢᱮᱫ'],
     ['a period after an Odia word stays', 'or', 'ଭାଷା.', 'ᱵᱷᱟᱥᱟ.'],
     ['Latin vowels spell glides', 'sat', 'hoe benao sea', 'ᱦᱚᱭ ᱵᱮᱱᱟᱣ ᱥᱮᱭᱟ'],
     [

@@ -14,6 +14,9 @@ import {
  * is ऐ, O is औ, H the visarga, L is ଳ, X is क्ष, and V is ব below a consonant.
  */
 
+/** Writers often leave a vowel's nasality unmarked after these. */
+const NASAL = 'mnñṇ';
+
 /** These scripts have no letter for ᱟᱹ, and writers often leave it unmarked. */
 const INDIC_VOWELS: VowelSegments = {
   ...SCHOLARLY_VOWELS,
@@ -69,6 +72,7 @@ function createSantaliIndicRules(): SpellingRule[] {
     [VOWEL, 'd', 'a', { ᱫ: 0, ᱫᱼ: 2 }],
     [ANY, 'ṃj', '·', { ᱧ: 0, ᱧᱡ: 2, ᱸᱡ: 2 }],
     ['aạe~', 'o', ANY, { ᱣ: 0, ᱶ: 1, ᱚ: 2, ᱳ: 2 }],
+    [NASAL, 'u', ANY, { ᱩ: 0, ᱩᱸ: 0.5 }],
     [ANY, 'o', ANY, SCHOLARLY_VOWELS.o],
     ...createIndicRules(),
   ];
@@ -83,8 +87,11 @@ function createSantaliOdiaRules(): SpellingRule[] {
     [`${CONSONANT}L${EDGE}`, 'ə', ANY, { ᱚ: 0, ᱳ: 0, ᱚᱸ: 2, ᱟ: 2 }],
     ['aạ', 'a', ANY, { '': 0, ᱣᱟ: 1, ᱭᱟ: 1, ᱟ: 1 }],
     ['ạ', 'ạ', ANY, { '': 0 }],
-    ['i', 'i', ANY, { '': 0, ᱻ: 0, ᱭᱤ: 0.5 }],
+    ['i', 'i', ANY, { ᱻ: 0, ᱭᱤ: 0.5, '': 1.5 }],
+    [NASAL, 'e', ANY, { ...SCHOLARLY_VOWELS.e, ᱮᱸ: 0.5 }],
     [CONSONANT, 'e', ANY, { ...SCHOLARLY_VOWELS.e, ᱮᱸ: 1, ᱤ: 1.2 }],
+    [ANY, '~w', ANY, { ᱶ: 0, ᱸᱣ: 0, ᱣ: 0.5 }],
+    [ANY, '~', `aeiu${CONSONANT}L`, { ᱸ: 0, '': 0.5 }],
     [ANY, 'L', ANY, { ᱲ: 0, ᱞ: 1 }],
     ...createSantaliIndicRules(),
   ];
