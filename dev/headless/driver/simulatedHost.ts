@@ -22,7 +22,7 @@ import { createVirtualClock, type VirtualClock } from './virtualClock';
 export type Layer = Pick<DrawCommand, 'items' | 'nodes'>;
 
 /** An event sent from the listener is delivered after the current commands have run. */
-export type CommandListener = (command: EngineCommand) => void;
+type CommandListener = (command: EngineCommand) => void;
 
 /** Observes each event and its reply, before the commands run. */
 export type EventObserver = (

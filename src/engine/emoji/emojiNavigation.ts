@@ -13,7 +13,7 @@ export interface EmojiView {
   emoji: string[];
 }
 
-export interface EmojiGrid {
+interface EmojiGrid {
   columnCount: number;
   rowCount: number;
   /** The height of the grid. The bottom row of keys takes the rest. */

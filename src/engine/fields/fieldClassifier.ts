@@ -4,7 +4,7 @@ import { createFieldProfile, type FieldProfile } from './fieldProfile';
 import { classifyIosField } from './iosField';
 
 export type ShowEvent = Extract<EngineEvent, { type: 'show' }>;
-export type FieldClassifier = (event: ShowEvent) => FieldProfile;
+type FieldClassifier = (event: ShowEvent) => FieldProfile;
 
 /**
  * A "show password" button turns a password field into a plain one, so the

@@ -12,7 +12,7 @@ export interface PositionedKey {
   face: Frame;
 }
 
-export interface KeyArea {
+interface KeyArea {
   keys: Frame;
   keysTouchArea: Frame;
   keyInset: { x: number; y: number };

@@ -44,7 +44,7 @@ export interface CharacterKey {
   isAuxiliary: boolean;
 }
 
-export interface StructuralKey {
+interface StructuralKey {
   type: 'structural';
   name: StructuralKeyName;
   width: KeyWidth;

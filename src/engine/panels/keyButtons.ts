@@ -72,7 +72,7 @@ export function createKeyButton(
 
 function describeCharacterKey(
   key: CharacterKey,
-  { shift, page }: KeyOptions,
+  { shift, page, guide }: KeyOptions,
   appearance: Appearance,
 ): KeyDescription {
   const isShifted = shift !== 'off' && page === 'letters';
@@ -80,6 +80,8 @@ function describeCharacterKey(
   const variants = isShifted
     ? key.variants.map(convertToUpperCase)
     : key.variants;
+  // In a lesson, a digit's hint would give the answer away.
+  const hint = guide ? undefined : key.hint;
   const isPadDigit = page === 'pad' && !key.isAuxiliary;
   return {
     id: `key:${key.text}`,
@@ -90,7 +92,7 @@ function describeCharacterKey(
       ? { type: 'openVariants', variants }
       : undefined,
     style: key.isAuxiliary ? 'function' : 'character',
-    content: createCharacterContent(text, key.hint, isPadDigit, appearance),
+    content: createCharacterContent(text, hint, isPadDigit, appearance),
   };
 }
 

@@ -31,9 +31,11 @@ export function createOverlayPanel(
     );
     const size = Math.round(content.size * PREVIEW_LABEL_SCALE);
     const label = { ...content, size, hint: undefined };
+    // The popup colour would merge with the keys behind the preview.
+    const colors = palette.buttons.pressed;
     items.push(
-      ...drawCard(card, palette),
-      ...drawContent(label, card, palette.buttons.popup),
+      ...drawCard(card, palette, colors.fill ?? undefined),
+      ...drawContent(label, card, colors),
     );
   }
   return { buttons: [], items, nodes: [] };

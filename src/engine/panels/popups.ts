@@ -45,15 +45,19 @@ const SCREEN_MARGIN_DP = 3;
 const VARIANT_WIDTH_DP = 44;
 const MENU_COLUMN_COUNT = 2;
 const MENU_ROW_HEIGHT_DP = 48;
-const MAX_MENU_WIDTH_DP = 372;
+const MAX_MENU_WIDTH_DP = 430;
 const MAX_DIALOG_WIDTH_DP = 300;
 const DIALOG_HEIGHT_DP = 144;
 
-export function drawCard(frame: Frame, palette: Palette): DisplayItem[] {
+export function drawCard(
+  frame: Frame,
+  palette: Palette,
+  color: string = palette.popup,
+): DisplayItem[] {
   const shadowFrame = insetFrame({ ...frame, y: frame.y + 1 }, -1);
   return [
     drawRectangle(shadowFrame, CARD_RADIUS_DP + 1, palette.shadow),
-    drawRectangle(frame, CARD_RADIUS_DP, palette.popup),
+    drawRectangle(frame, CARD_RADIUS_DP, color),
   ];
 }
 

@@ -128,7 +128,7 @@ function createCandidateButton(
       ? { type: 'openRemovalDialog', word }
       : undefined,
     frame,
-    face: insetFrame(frame, 2, FACE_INSET_DP),
+    face: insetFrame(frame, 3, FACE_INSET_DP),
     style: 'flat',
     content: {
       type: 'text',

@@ -22,7 +22,7 @@ import { createPreferenceStore, type PreferenceStore } from './preferences';
 export type ShiftState = 'off' | 'on' | 'locked';
 
 /** An edit that changes the meaning of the key straight after it. */
-export type LastEdit =
+type LastEdit =
   | { type: 'candidate' }
   | { type: 'undoneConversion' }
   | { type: 'space'; timeMs: number }

@@ -9,7 +9,7 @@ import {
 const FORMAT_VERSION = '1';
 
 /** The contents of the `keyboard` store, one JSON value for each key. */
-export interface Preferences {
+interface Preferences {
   lastLayout: 'olchiki' | 'english';
   /** Whether Santali is typed in Latin letters. */
   isRomanChosen: boolean;

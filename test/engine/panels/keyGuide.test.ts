@@ -1,4 +1,5 @@
 import { createKeyboardDriver } from '../../../dev/headless/keyboardDriver';
+import { getTextItems } from '../../support/keyboardFixtures';
 
 function createGuidedDriver(
   enabledCharacters: string[],
@@ -37,6 +38,13 @@ test('one key is highlighted', () => {
 
 test('digits show the numeral layout', () => {
   expect(createGuidedDriver(['᱑', '᱒']).hasNode('key:᱑')).toBe(true);
+});
+
+test('digits show no ASCII hints', () => {
+  const texts = getTextItems(createGuidedDriver(['᱑']), 'keys').map(
+    ({ text }) => text,
+  );
+  expect(texts).not.toContain('1');
 });
 
 test('an empty guide enables every key again', () => {

@@ -4,6 +4,7 @@ import {
   INPUT_TYPE,
 } from '../../../src/engine/fields/androidFlags';
 import { createAndroidField } from '../../../src/engine/host/appFields';
+import { createKeyboardEngine } from '../../../src/engine/keyboardEngine';
 
 const FORCE_ASCII_FIELD = createAndroidField(
   INPUT_TYPE.classText,
@@ -34,6 +35,16 @@ test('before the first unlock, English works with no storage', () => {
   expect(
     Object.values(driver.host.stores).flatMap(store => store.writeLog),
   ).toEqual([]);
+});
+
+test('before the first unlock, no store is opened', () => {
+  const openStore = jest.fn();
+  const engine = createKeyboardEngine({ openStore, loadModel: () => null });
+  createKeyboardDriver({
+    environment: { isStorageAvailable: false },
+    onEvent: engine.handleEvent,
+  }).typeText('Pin 1');
+  expect(openStore).not.toHaveBeenCalled();
 });
 
 describe('the layout menu', () => {
