@@ -99,7 +99,7 @@ export const lessonStrings = defineStrings({
       finalSound: 'Cut short',
       comparison: 'Spot the difference',
     },
-    soundsLike: (sound: string) => `Sounds like “${sound}”.`,
+    soundsLike: (sound: string) => `Sounds like “${sound}”`,
     finalSound: (letter: string) =>
       `At the end of a word, ${letter} is cut short in the throat.`,
     comparisonHint: 'Look closely. Tap each letter to hear it.',
@@ -168,7 +168,7 @@ export const lessonStrings = defineStrings({
       finalSound: 'ᱠᱷᱟᱴᱚ ᱟᱲᱟᱝ',
       comparison: 'ᱯᱷᱟᱨᱟᱠ ᱧᱟᱢ ᱢᱮ',
     },
-    soundsLike: sound => `ᱟᱲᱟᱝ ᱫᱚ “${sound}” ᱞᱮᱠᱟ ᱾`,
+    soundsLike: sound => `ᱟᱲᱟᱝ ᱫᱚ “${sound}” ᱞᱮᱠᱟ`,
     finalSound: letter => `ᱟᱹᱲᱟᱹ ᱢᱩᱪᱟᱹᱫ ᱨᱮ ${letter} ᱫᱚ ᱠᱷᱟᱴᱚ ᱠᱟᱛᱮ ᱨᱚᱲ ᱢᱮ ᱾`,
     comparisonHint: 'ᱵᱮᱥ ᱛᱮ ᱧᱮᱞ ᱢᱮ ᱾ ᱟᱸᱡᱚᱢ ᱞᱟᱹᱜᱤᱫ ᱪᱤᱠᱤ ᱚᱛᱟᱭ ᱢᱮ ᱾',
     traceTitle: 'ᱠᱟᱹᱴᱩᱵ ᱛᱮ ᱚᱞ ᱢᱮ',

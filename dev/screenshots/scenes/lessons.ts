@@ -115,6 +115,10 @@ export const SCENES: Scene[] = [
   createTracingScene('tracing-partial', [traceGlyph('ᱚ')[0].slice(0, 60)]),
   createTracingScene('tracing-scribble', [createZigzag(8, 0.3)]),
   createTracingScene('tracing-passed', traceGlyph('ᱚ')),
+  {
+    ...createTracingScene('tracing-landscape', []),
+    options: { width: 740, height: 360 },
+  },
   createLessonScene('leave', 'row-1', async (learner, _lesson, strings) => {
     await learner.pressContinue();
     await learner.pressButton(strings.leaveLesson);

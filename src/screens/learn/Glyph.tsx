@@ -19,7 +19,7 @@ interface GlyphProps {
   emphasizedText?: string;
 }
 
-/** Text as artwork, on one line. A mark follows a faded base letter. */
+/** Text as artwork. A mark follows a faded base letter. */
 export function Glyph({
   text,
   size,
@@ -34,8 +34,6 @@ export function Glyph({
     : [text];
   return (
     <AppText
-      adjustsFontSizeToFit
-      numberOfLines={1}
       selectable={false}
       maxFontSizeMultiplier={Math.max(1, maxSize / size)}
       size={size}

@@ -1,5 +1,10 @@
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -29,8 +34,8 @@ import { LessonRow } from './LessonRow';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useProgressService } from './useLessonServices';
 
-/** The next lesson is scrolled to no lower than this, with earlier lessons above it. */
-const NEXT_LESSON_OFFSET_DP = 320;
+/** The list scrolls until the next lesson ends within this fraction of the window's height. */
+const VISIBLE_HEIGHT_FRACTION = 0.65;
 
 interface AlphabetCardProps {
   learnedCount: number;
@@ -120,15 +125,19 @@ export function LessonListScreen({
   const { tabs } = useStrings(commonStrings);
   const showToast = useToast();
   const progress = useObservable(useProgressService().progress);
+  const visibleHeight = useWindowDimensions().height * VISIBLE_HEIGHT_FRACTION;
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const revealedLessonId = useRef<string | null>(null);
 
   /** Scrolls once for each new next lesson, so the list otherwise keeps its position. */
-  function revealLesson(lessonId: string, y: number): void {
+  function revealLesson(
+    lessonId: string,
+    { y, height }: LayoutRectangle,
+  ): void {
     if (revealedLessonId.current !== lessonId) {
       revealedLessonId.current = lessonId;
       scrollView.current?.scrollTo({
-        y: Math.max(y - NEXT_LESSON_OFFSET_DP, 0),
+        y: Math.max(y + height - visibleHeight, 0),
         animated: false,
       });
     }
@@ -168,7 +177,7 @@ export function LessonListScreen({
             onLayout={
               progress[index].status === 'available'
                 ? ({ nativeEvent }) =>
-                    revealLesson(lesson.id, nativeEvent.layout.y)
+                    revealLesson(lesson.id, nativeEvent.layout)
                 : undefined
             }
             lesson={lesson}

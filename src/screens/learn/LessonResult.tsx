@@ -23,6 +23,7 @@ import { ResultEmblem, type Outcome } from './ResultEmblem';
 import { StepFooter } from './StepFooter';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useGuardedPress } from './useGuardedPress';
+import { useIsCompact } from './useIsCompact';
 import { useAutoPlay, useProgressService } from './useLessonServices';
 
 /** The score that earns each star. */
@@ -102,6 +103,7 @@ export function LessonResult({
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
   const guardPress = useGuardedPress();
+  const isCompact = useIsCompact();
   const { status, bestScore } = useObservable(useProgressService().progress)[
     lesson.order - 1
   ];
@@ -132,7 +134,12 @@ export function LessonResult({
           symbols={isPassed ? ringSymbols.slice(0, MAX_RING_SYMBOL_COUNT) : []}
         />
         <View>
-          <AppText role="heading" variant="title" style={tw`text-center`}>
+          <AppText
+            role="heading"
+            variant="title"
+            size={isCompact ? 22 : 28}
+            style={tw`text-center`}
+          >
             {strings.outcomeTitles[outcome]}
           </AppText>
           <AppText color="textSecondary" style={tw`text-center`}>

@@ -55,7 +55,7 @@ function OptionContent({
         <Glyph text={getWord(option).picture} size={isCompact ? 44 : 56} />
       );
     case 'picture':
-      return <Glyph text={option} size={isCompact ? 26 : 30} color={color} />;
+      return <Glyph text={option} size={28} maxSize={30} color={color} />;
     case 'digit':
       return (
         <>

@@ -35,11 +35,14 @@ function CaptionedPicture({
 }: CaptionedPictureProps): ReactElement {
   const { tw } = useTheme();
   const isCompact = useIsCompact();
+  const textSize = isCompact ? 26 : 32;
   return (
-    <View style={tw`flex-row items-center gap-3`}>
+    <View style={tw`flex-row items-center gap-3 max-w-full`}>
       {picture && <Glyph text={picture} size={isCompact ? 40 : 52} />}
       <View style={tw`shrink items-start`}>
-        {text !== null && <Glyph text={text} size={isCompact ? 26 : 32} />}
+        {text !== null && (
+          <Glyph text={text} size={textSize} maxSize={textSize} />
+        )}
         {caption !== '' && (
           <AppText variant={text === null ? 'heading' : 'secondary'}>
             {caption}

@@ -9,7 +9,11 @@ import { romanize } from '../../language/transliteration/romanize';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getWord } from '../../services/lessons/course';
 import type { ScriptSymbol } from '../../services/lessons/courseSchema';
-import { getLatinText, getName } from '../../services/lessons/symbolLabels';
+import {
+  getDisplayText,
+  getLatinText,
+  getName,
+} from '../../services/lessons/symbolLabels';
 import { AudioTile } from './AudioTile';
 import { CardFrame } from './CardFrame';
 import { CountDots } from './CountDots';
@@ -45,55 +49,69 @@ function ExampleWord({
   );
 }
 
-export function SymbolCard({ symbol, badge }: SymbolCardProps): ReactElement {
+function SymbolName({ symbol }: { symbol: ScriptSymbol }): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
+  const { text, kind, equivalents } = symbol;
+  const hasLongName = kind === 'mark' || kind === 'punctuation';
+  return (
+    <View style={tw`shrink items-center`}>
+      <AppText
+        role="heading"
+        variant="heading"
+        size={hasLongName ? 20 : 24}
+        style={tw`text-center`}
+      >
+        {[getName(text, 'sat'), getName(text, 'en')].join(
+          hasLongName ? '\n' : ' · ',
+        )}
+      </AppText>
+      {kind === 'letter' && (
+        <AppText color="textSecondary" style={tw`text-center`}>
+          {strings.soundsLike(getLatinText(text))}
+        </AppText>
+      )}
+      {equivalents.length > 0 && (
+        <AppText variant="secondary" size={18}>
+          {equivalents.join('  ·  ')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Pictures and sounds come before the description, which a young child cannot read. */
+export function SymbolCard({ symbol, badge }: SymbolCardProps): ReactElement {
+  const { tw } = useTheme();
   const language = useUiLanguage();
   const isCompact = useIsCompact();
-  const { text, kind, equivalents, shapePicture, exampleWord } = symbol;
-  const hasSound = kind === 'letter' || kind === 'aspirate';
-  const description = [
-    hasSound && strings.soundsLike(getLatinText(text)),
-    symbol.description?.[language],
-  ]
-    .filter(Boolean)
-    .join(' ');
-  const glyphSize = text.length > 1 || kind === 'mark' || isCompact ? 104 : 150;
-  const nameSeparator =
-    kind === 'mark' || kind === 'punctuation' ? '\n' : ' · ';
+  const { text, kind, shapePicture, exampleWord, description } = symbol;
+  const glyphSize = isCompact || getDisplayText(text).length > 1 ? 104 : 150;
   useAutoPlay(text);
 
   return (
     <CardFrame badge={badge}>
-      <View style={tw`flex-row items-center gap-4 -my-3`}>
+      <View style={tw`flex-row items-center gap-4 -my-4`}>
         <Glyph text={text} size={glyphSize} color="primary" />
         {shapePicture && <Glyph text={shapePicture} size={48} />}
       </View>
       {kind === 'digit' && (
         <CountDots count={DIGITS.indexOf(text)} dotSize={28} />
       )}
-      <View style={tw`items-center`}>
-        <AppText
-          role="heading"
-          variant="heading"
-          size={24}
-          style={tw`text-center`}
-        >
-          {`${getName(text, 'sat')}${nameSeparator}${getName(text, 'en')}`}
-        </AppText>
-        {equivalents.length > 0 && (
-          <AppText variant="secondary" size={18}>
-            {equivalents.join('  ·  ')}
-          </AppText>
-        )}
+      <View
+        style={tw`items-center gap-3 max-w-full ${
+          isCompact ? 'flex-row' : 'flex-col'
+        }`}
+      >
+        <SymbolName symbol={symbol} />
+        <ListenButton text={text} isIconOnly={isCompact} />
       </View>
-      {description !== '' && (
+      {exampleWord && <ExampleWord text={exampleWord} symbolText={text} />}
+      {description && (
         <AppText color="textSecondary" style={tw`text-center`}>
-          {description}
+          {description[language]}
         </AppText>
       )}
-      <ListenButton text={text} />
-      {exampleWord && <ExampleWord text={exampleWord} symbolText={text} />}
     </CardFrame>
   );
 }

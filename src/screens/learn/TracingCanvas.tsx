@@ -36,7 +36,7 @@ export function TracingCanvas({
   const [size, setSize] = useState(0);
   const gesture = useRef({ touchId: '', originX: 0, originY: 0 });
   const inkColor =
-    tracing.verdict === 'offGlyph' ? colors.controlTrack : colors.primary;
+    tracing.verdict === 'offGlyph' ? colors.error : colors.primary;
   const square = { width: size, height: size };
 
   /** Android reports `locationX` relative to the view under the finger, so moves use `pageX`. */
@@ -95,7 +95,9 @@ export function TracingCanvas({
           <Image
             source={GLYPH_IMAGES.get(character)}
             tintColor={
-              tracing.verdict === 'passed' ? colors.success : colors.pressedKey
+              tracing.verdict === 'passed'
+                ? colors.success
+                : colors.controlTrack
             }
             fadeDuration={0}
             style={square}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -46,56 +46,78 @@ export function TracingStep({
 }: TracingStepProps): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
+  const { width, height } = useWindowDimensions();
   const guardPress = useGuardedPress();
   const [tracing, setTracing] = useState(EMPTY_TRACING);
   const isPassed = tracing.verdict === 'passed';
   const { icon, color, background } = VERDICT_STYLES[tracing.verdict];
   useAutoPlay(isPassed ? character : '', isPassed);
 
-  return (
-    <>
-      <View style={tw`flex-row items-center pl-4 pr-2 pb-1`}>
-        <View style={tw`flex-1`}>
-          <StepTitle title={strings.traceTitle} />
-        </View>
-        <IconButton
-          icon="refresh"
-          label={strings.clear}
-          color="primary"
-          isDisabled={tracing.strokes.length === 0}
-          onPress={() => setTracing(EMPTY_TRACING)}
-        />
+  const header = (
+    <View style={tw`flex-row items-center pl-4 pr-2 pb-1`}>
+      <View style={tw`flex-1`}>
+        <StepTitle title={strings.traceTitle} />
       </View>
+      <IconButton
+        icon="refresh"
+        label={strings.clear}
+        color="primary"
+        isDisabled={tracing.strokes.length === 0}
+        onPress={() => setTracing(EMPTY_TRACING)}
+      />
+    </View>
+  );
+  const canvas = (
+    <View style={tw`flex-1 pb-3`}>
+      {' '}
       <TracingCanvas
         character={character}
         tracing={tracing}
         onUpdate={setTracing}
       />
-      <View style={tw`h-3`} />
-      <StepFooter background={background}>
-        {/* A fixed height keeps the canvas still when the hint changes during a stroke. */}
-        <View
-          aria-live="polite"
-          style={tw`flex-row items-center gap-2 h-14 -my-2`}
+    </View>
+  );
+  const footer = (
+    <StepFooter background={background}>
+      {/* A fixed height keeps the canvas still when the hint changes during a stroke. */}
+      <View
+        aria-live="polite"
+        style={tw`flex-row items-center gap-2 h-14 -my-2`}
+      >
+        <Icon name={icon} size={26} color={color} />
+        <AppText
+          isBold={isPassed}
+          size={isPassed ? 20 : 15}
+          color={color}
+          maxFontSizeMultiplier={MAX_HINT_SCALE}
+          style={tw`flex-1`}
         >
-          <Icon name={icon} size={26} color={color} />
-          <AppText
-            isBold={isPassed}
-            size={isPassed ? 20 : 15}
-            color={color}
-            maxFontSizeMultiplier={MAX_HINT_SCALE}
-            style={tw`flex-1`}
-          >
-            {strings.traceVerdicts[tracing.verdict]}
-          </AppText>
-        </View>
-        <Button
-          variant={isPassed ? 'success' : 'tinted'}
-          icon="arrow-forward"
-          label={isPassed ? strings.continue : strings.skip}
-          onPress={guardPress(onContinue)}
-        />
-      </StepFooter>
+          {strings.traceVerdicts[tracing.verdict]}
+        </AppText>
+      </View>
+      <Button
+        variant={isPassed ? 'success' : 'tinted'}
+        icon="arrow-forward"
+        label={isPassed ? strings.continue : strings.skip}
+        onPress={guardPress(onContinue)}
+      />
+    </StepFooter>
+  );
+
+  // In landscape a column would leave the canvas too small for a finger.
+  return width > height ? (
+    <View style={tw`flex-1 flex-row`}>
+      {canvas}
+      <View style={tw`flex-1 justify-between`}>
+        {header}
+        {footer}
+      </View>
+    </View>
+  ) : (
+    <>
+      {header}
+      {canvas}
+      {footer}
     </>
   );
 }

@@ -2,9 +2,9 @@ import { createObservable, type Observable } from '../observable';
 import type { AudioService } from '../platform';
 import type { Clip } from './clips';
 
-export type PlaybackStatus = 'idle' | 'playing' | 'failed';
+type PlaybackStatus = 'idle' | 'playing' | 'failed';
 
-export interface ClipPlayer {
+interface ClipPlayer {
   status: Observable<PlaybackStatus>;
   /** Plays `clips` in order, replacing any earlier sequence. It never rejects. */
   playClips(clips: Clip[]): Promise<void>;

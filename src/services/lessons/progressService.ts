@@ -15,7 +15,7 @@ export const MAX_SCORE = 100;
 export const PROGRESS_KEY = 'lessonProgress';
 const FORMAT_VERSION = '1';
 
-export type LessonStatus = 'locked' | 'available' | 'completed';
+type LessonStatus = 'locked' | 'available' | 'completed';
 
 export interface LessonProgress {
   lessonId: string;
@@ -24,7 +24,7 @@ export interface LessonProgress {
   attempts: number;
 }
 
-export interface ProgressService {
+interface ProgressService {
   /** One record for each lesson, in course order. */
   progress: Observable<LessonProgress[]>;
   /** True after a failed write. The attempt still counts while the app runs. */
