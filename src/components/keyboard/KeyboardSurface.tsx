@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStrings } from '../../context/LocalizationContext';
 import {
   LAYER_NAMES,
   type AccessibilityNode,
@@ -8,12 +9,10 @@ import {
   type EngineEvent,
 } from '../../engine/protocol';
 import type { KeyboardDisplay } from '../../hooks/useKeyboardEngine';
+import { commonStrings } from '../../localization/commonStrings';
 import { DisplayItemView, getFrameStyle } from './DisplayItemView';
 
 type SendEvent = (event: EngineEvent) => void;
-
-const ACTIONS = [{ name: 'activate' }];
-const LONG_PRESS_ACTIONS = [...ACTIONS, { name: 'longpress' }];
 
 const ItemLayer = memo(function ItemLayer({ items }: { items: DisplayItem[] }) {
   return (
@@ -32,7 +31,15 @@ const NodeView = memo(function NodeView({
   node: AccessibilityNode;
   sendEvent: SendEvent;
 }) {
+  const strings = useStrings(commonStrings);
   const isText = node.role === 'text';
+  // iOS reads the name of an action that has no label.
+  const actions = [
+    ...(isText ? [] : [{ name: 'activate', label: node.label }]),
+    ...(node.hasLongPress
+      ? [{ name: 'longpress', label: strings.moreOptions }]
+      : []),
+  ];
   return (
     <View
       accessible
@@ -40,9 +47,7 @@ const NodeView = memo(function NodeView({
       role={isText ? 'status' : 'button'}
       aria-label={node.label}
       aria-selected={node.isSelected}
-      accessibilityActions={
-        isText ? [] : node.hasLongPress ? LONG_PRESS_ACTIONS : ACTIONS
-      }
+      accessibilityActions={actions}
       onAccessibilityAction={({ nativeEvent }) =>
         sendEvent({
           type: 'activate',

@@ -18,17 +18,16 @@ const LANGUAGE_TAGS: Record<VoiceLanguage, string[]> = {
   or: ['or-IN'],
 };
 
-export type VoiceProblem = Exclude<SpeechErrorCode, 'permissionDenied'>;
-
 export type VoicePhase =
   | 'idle'
   | 'checking'
   | 'notice'
+  /** The permission is missing and can be requested. */
   | 'permission'
   | 'listening'
   /** Recording has stopped, and the final result is awaited. */
   | 'finishing'
-  | VoiceProblem;
+  | SpeechErrorCode;
 
 export interface VoiceState {
   phase: VoicePhase;
@@ -129,6 +128,14 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
     shouldRequestPermission = false;
   }
 
+  function handlePermissionResult(isGranted: boolean): void {
+    if (isGranted) {
+      start(state.language);
+    } else {
+      endRecognition('permissionDenied');
+    }
+  }
+
   function handlePartialText(partialText: string): void {
     // Recognizers repeat their last result during silence.
     if (partialText === '' || partialText === state.partialText) {
@@ -149,8 +156,6 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
       state.phase === 'listening'
     ) {
       startRecognizer(languageTagIndex + 1);
-    } else if (code === 'permissionDenied') {
-      endRecognition('permission');
     } else {
       endRecognition(code, state.partialText);
     }
@@ -215,10 +220,9 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
         handleStatus(event.status);
       } else if (
         event.type === 'microphonePermission' &&
-        event.isGranted &&
         state.phase === 'permission'
       ) {
-        start(state.language);
+        handlePermissionResult(event.isGranted);
       } else if (
         'sessionId' in event &&
         event.sessionId === sessionId &&

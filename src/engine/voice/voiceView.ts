@@ -57,6 +57,14 @@ export function describeVoiceState(
         'requestPermission',
         'openSettings',
       );
+    case 'permissionDenied':
+      // The system may not prompt again, so only its settings can help.
+      return createView(
+        'mic-off-outline',
+        strings.permission,
+        'openSettings',
+        'start',
+      );
     case 'listening':
       return {
         ...createView(null, strings.listening + note, 'stop'),

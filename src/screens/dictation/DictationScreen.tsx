@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -42,6 +42,15 @@ export function DictationScreen({
     return () => controller.performAction('cancel');
   }, [controller, route.params]);
 
+  // While listening, the recognizer would transcribe the announcement.
+  const announcement =
+    state.phase === 'listening' || state.phase === 'checking' ? null : message;
+  useEffect(() => {
+    if (announcement) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [announcement]);
+
   return (
     <Screen hasBottomInset>
       <ScreenHeader title={strings.title} onBack={navigation.goBack} />
@@ -71,7 +80,6 @@ export function DictationScreen({
               </AppText>
             )}
             <AppText
-              aria-live="polite"
               color={transcript === '' ? 'text' : 'textSecondary'}
               style={tw`text-center`}
             >

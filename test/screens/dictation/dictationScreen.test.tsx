@@ -147,3 +147,9 @@ test('Santali shows in Ol Chiki, whichever language stood in for it', async () =
 
   expect(screen.getByText('ᱡᱚᱦᱟᱨ')).toBeOnTheScreen();
 });
+
+test('a refused permission offers no Allow button, since iOS does not ask twice', async () => {
+  await startRecording({ hasPermission: false, grantsPermission: false });
+
+  expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();
+});
