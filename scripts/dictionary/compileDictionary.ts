@@ -29,7 +29,10 @@ const UNCONFIRMED_PENALTY = 1;
 const PHRASE_PENALTY = 0.3;
 const QUALIFIER_PENALTY = 0.5;
 /** For "trees", an entry glossed "tree" competes with one glossed "trees" at this cost. */
-const BASE_FORM_PENALTY = 2;
+const BASE_FORM_PENALTY = 2.5;
+
+/** A longer term is a definition, which the search finds by its words. */
+const MAX_KEY_WORD_COUNT = 4;
 
 interface LocatedEntry extends TableEntry {
   offset: number;
@@ -100,13 +103,17 @@ function scoreWholeTerms(entries: LocatedEntry[]): ScoreTable {
     for (const term of entry.senses.flat()) {
       const score = scoreTerm(entry, term);
       const [head] = term.text.split(' (');
-      addScore(table, getEnglishKey(term.text), entry.offset, score);
-      addScore(
-        table,
-        getEnglishKey(head),
-        entry.offset,
-        score - QUALIFIER_PENALTY,
-      );
+      for (const text of [term.text, head]) {
+        const key = getEnglishKey(text);
+        if (key.split(' ').length <= MAX_KEY_WORD_COUNT) {
+          addScore(
+            table,
+            key,
+            entry.offset,
+            text === term.text ? score : score - QUALIFIER_PENALTY,
+          );
+        }
+      }
     }
   }
   return table;
@@ -163,6 +170,15 @@ function createSantaliRecords(
   return [...records.values()];
 }
 
+function listRomanizations({ romanized, variants }: LocatedEntry): string[] {
+  // Between vowels, people write ᱲ as r or as d: orak and odak.
+  return [
+    romanized,
+    romanized.replace(/ṛ(?=[aeiouạō])/g, 'd'),
+    ...variants.map(romanize),
+  ];
+}
+
 export function compileDictionary(tableEntries: TableEntry[]): DictionaryData {
   let text = '';
   const entries = sortByUsefulness(tableEntries).map(entry => {
@@ -189,7 +205,7 @@ export function compileDictionary(tableEntries: TableEntry[]): DictionaryData {
     ),
     roman: formatPrefixIndex(
       createSantaliRecords(entries, entry =>
-        [entry.romanized, ...entry.variants.map(romanize)].map(getRomanKey),
+        listRomanizations(entry).map(getRomanKey),
       ),
     ),
     english: formatPrefixIndex(

@@ -7,7 +7,7 @@ import type { CorpusStatistics } from './corpusStatistics';
 import type { Correction } from './corrections';
 import type { TableEntry } from './dictionaryTable';
 import { groupSpellings, type WordGroup } from './groupSpellings';
-import { mergeSenses } from './mergeSenses';
+import { listTranslatedKeys, mergeSenses } from './mergeSenses';
 import type { SourceRow } from './readSources';
 
 const SOURCE_IDS = [...Object.keys(SOURCE_NAMES), 'model'] as SourceId[];
@@ -23,10 +23,13 @@ function isEvidentTypo(
   const isAttested = headword.includes(' ')
     ? corpus.isAttested(headword)
     : corpus.isInRunningText(headword);
+  const isInBothLists =
+    rows.some(row => row.isConverted) && rows.some(row => !row.isConverted);
   return (
     rows.length > 0 &&
     rows.every(row => row.sourceId === 'gatitos') &&
-    !isAttested
+    !isAttested &&
+    !isInBothLists
   );
 }
 
@@ -35,7 +38,8 @@ function resemblesInflection(
   entry: TableEntry,
   frequencies: Map<string, number>,
 ): boolean {
-  const word = entry.headword;
+  // GATITOS often writes an ending as a second word.
+  const word = entry.headword.replace(/ (?=\S+$)/, '');
   return listOlChikiStems(word).some(
     stem =>
       (frequencies.get(stem) ?? 0) >
@@ -48,13 +52,17 @@ function resemblesInflection(
  * GATITOS lists inflected forms, which the search finds by their stems. A word
  * of Campbell's that is spelled like one owes its frequency to that form.
  */
-function discountInflections(entries: TableEntry[]): TableEntry[] {
+function discountInflections(
+  entries: TableEntry[],
+  corrections: Map<string, Correction>,
+): TableEntry[] {
   const frequencies = new Map(
     entries.map(entry => [entry.headword, entry.frequency]),
   );
   return entries.flatMap(entry => {
     const sources = entry.sourceIds.join();
     if (
+      corrections.has(entry.headword) ||
       !['gatitos', 'campbell'].includes(sources) ||
       !resemblesInflection(entry, frequencies)
     ) {
@@ -77,11 +85,16 @@ export function createEntries(
   const correctionsByHeadword = new Map(
     corrections.map(correction => [correction.headword, correction]),
   );
+  const translatedKeys = listTranslatedKeys(rows);
   const entries = groups
     .map(group => {
       const { headword } = group;
       const correction = correctionsByHeadword.get(headword);
-      const { senses, pos, sourceIds } = mergeSenses(group.rows, correction);
+      const { senses, pos, sourceIds } = mergeSenses(
+        group.rows,
+        correction,
+        translatedKeys,
+      );
       const sourceSpellings = group.rows
         .filter(
           row =>
@@ -109,5 +122,5 @@ export function createEntries(
       };
     })
     .filter(entry => entry.senses.length > 0);
-  return discountInflections(entries);
+  return discountInflections(entries, correctionsByHeadword);
 }

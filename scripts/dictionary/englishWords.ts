@@ -36,3 +36,13 @@ export function restoreCase(gloss: string): string | null {
   });
   return hasForeignName ? null : text;
 }
+
+/** Returns whether a result of `restoreCase` names a people, a place or a language. */
+export function hasProperName(gloss: string): boolean {
+  return gloss
+    .split(' ')
+    .some(
+      word =>
+        /^[A-Z]/.test(word) && !ALWAYS_CAPITALIZED.test(word.toLowerCase()),
+    );
+}

@@ -131,28 +131,48 @@ function addCorrection(terms: Term[], correction: Correction): Term[][] {
   );
 }
 
-/** GATITOS translates English words out of context, so a better source must second its terms. */
-function isUnsupported(term: Term): boolean {
+/** Returns the keys of the terms that a source other than GATITOS translates. */
+export function listTranslatedKeys(rows: SourceRow[]): Set<string> {
+  return new Set(
+    rows
+      .filter(row => row.sourceId !== 'gatitos')
+      .flatMap(row => row.senses.flatMap(sense => sense.terms))
+      .map(getHeadKey),
+  );
+}
+
+function isUnseconded(term: Term): boolean {
   return term.support.size === 1 && term.sourceIds.has('gatitos');
 }
 
+/**
+ * GATITOS translates English words out of context. Where better sources define
+ * the word, its unseconded term stays only if nothing else translates that term.
+ */
 function selectTerms(
   terms: Term[],
-  correction: Correction | undefined,
+  removedTerms: string[],
+  translatedKeys: Set<string>,
 ): Set<Term> {
-  const removedTerms = correction?.removedTerms ?? [];
   const isEstablished = terms.some(
-    term => getWeight(term) > SOURCE_WEIGHTS.campbell && !isUnsupported(term),
+    term => getWeight(term) > SOURCE_WEIGHTS.campbell && !isUnseconded(term),
   );
+  function isDoubtful(term: Term): boolean {
+    const key = getHeadKey(term.text);
+    return (
+      isEstablished &&
+      isUnseconded(term) &&
+      [key, ...getBaseForms(key)].some(form => translatedKeys.has(form))
+    );
+  }
+  function isRemoved(term: Term): boolean {
+    return removedTerms.includes('*') || removedTerms.includes(term.text);
+  }
   return new Set(
     terms.filter(
       term =>
         term.support.has('correction') ||
-        !(
-          removedTerms.includes('*') ||
-          removedTerms.includes(term.text) ||
-          (isEstablished && isUnsupported(term))
-        ),
+        !(isRemoved(term) || isDoubtful(term)),
     ),
   );
 }
@@ -166,6 +186,7 @@ function sortByWeight(senses: Term[][]): Term[][] {
 export function mergeSenses(
   rows: SourceRow[],
   correction: Correction | undefined,
+  translatedKeys: Set<string>,
 ): MergedSenses {
   const terms: Term[] = [];
   const correctedSenses = correction ? addCorrection(terms, correction) : [];
@@ -176,7 +197,11 @@ export function mergeSenses(
         Number(BARE_VERB_SOURCE_IDS.includes(b.sourceId)),
     )
     .flatMap(row => addRow(terms, row));
-  const unusedTerms = selectTerms(terms, correction);
+  const unusedTerms = selectTerms(
+    terms,
+    correction?.removedTerms ?? [],
+    translatedKeys,
+  );
   const senses = [...correctedSenses, ...sortByWeight(sourceSenses)]
     // A term stays in the first sense that has it.
     .map(sense =>
@@ -189,11 +214,8 @@ export function mergeSenses(
   ].slice(0, MAX_SENSE_COUNT);
   const finalTerms = finalSenses.flat();
   const sourceIds = new Set(finalTerms.flatMap(term => [...term.sourceIds]));
-  if (
-    correction?.isModelLabelled &&
-    finalTerms.some(term => term.sourceIds.size === 0)
-  ) {
-    sourceIds.add('model');
+  if (correction && finalTerms.some(term => term.sourceIds.size === 0)) {
+    sourceIds.add(correction.isModelLabelled ? 'model' : 'contributor');
   }
   return {
     senses: finalSenses.map(sense =>

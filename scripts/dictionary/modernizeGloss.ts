@@ -9,6 +9,9 @@ const WORD_REPLACEMENTS = new Map(
   ).map(row => [row.source_word, row.replacement]),
 );
 
+/** A semicolon outside parentheses. */
+export const CLAUSE_SEPARATOR = /;(?![^()]*\))/;
+
 /** Applied in order. */
 const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   // Campbell adds Scots equivalents, cross-references and botanical authorities.
@@ -28,6 +31,9 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\baboriginal (caste|tribe)\b/gi, 'Adivasi community'],
   [/\baborigines\b/gi, 'Adivasis'],
   [/\baboriginal\b/gi, 'Adivasi'],
+  [/\bKolarian\b/g, 'Munda'],
+  [/\bnatives of India\b/g, 'people in India'],
+  [/\bniggardly\b/g, 'stingy'],
   [/\ba Adivasi/g, 'an Adivasi'],
   [/\b(low|inferior|degraded) (?=(Hindu )?caste)/g, ''],
   [/ (so called )?whose women [^;]*/g, ''],
@@ -52,8 +58,8 @@ function isDemeaning(clause: string): boolean {
   );
 }
 
-/** Returns the clauses of `gloss` that are kept, in present-day wording. */
-export function modernizeGloss(gloss: string): string[] {
+/** Returns `gloss` in present-day wording, without its demeaning clauses. */
+export function modernizeGloss(gloss: string): string {
   const respelledGloss = gloss.replace(
     /[\p{L}\p{M}-]+/gu,
     word => WORD_REPLACEMENTS.get(word) ?? word,
@@ -62,7 +68,8 @@ export function modernizeGloss(gloss: string): string[] {
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     respelledGloss,
   )
-    .split(/;(?![^()]*\))/)
+    .split(CLAUSE_SEPARATOR)
     .map(clause => clause.trim())
-    .filter(clause => clause !== '' && !isDemeaning(clause));
+    .filter(clause => clause !== '' && !isDemeaning(clause))
+    .join(';');
 }

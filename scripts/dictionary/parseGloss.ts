@@ -1,9 +1,10 @@
 /** Splits an English gloss into senses, each a list of near-synonymous terms. */
 import type { PartOfSpeech } from '../../src/services/dictionary/dictionaryEntry';
-import { modernizeGloss } from './modernizeGloss';
+import { CLAUSE_SEPARATOR, modernizeGloss } from './modernizeGloss';
 
 const MAX_TERM_LENGTH = 90;
 const MAX_QUALIFIER_LENGTH = 45;
+const MAX_QUALIFIED_TERM_LENGTH = 130;
 /** A longer fragment is a definition, whose commas do not separate synonyms. */
 const MAX_SYNONYM_WORD_COUNT = 5;
 
@@ -16,7 +17,7 @@ const CONTINUATION = /^(or|and|but) \S/;
 const TERM_START = /^to \w/;
 const SCIENTIFIC_NAME = /^[A-Z][a-z]+ [A-Za-z][a-z]+$/;
 const FILLER =
-  /name of (an|the) Ol Chiki letter|letter of the Ol Chiki|^(introduces |from \S+̓$|zzz$|unknown$)|^[^a-z]*$/iu;
+  /name of (an|the) Ol Chiki letter|letter of the Ol Chiki|^(introduces |from \S+̓$|zzz$|unknown$|[b-hj-z]$)|^[^a-z]*$/iu;
 
 export function isVerbTerm(term: string): boolean {
   return /^to (?!(me|you|him|her|them|us|whom|the|a|an|and|this|that|one|no)\b)/.test(
@@ -99,7 +100,12 @@ function formatTerm({ head, qualifiers }: TermParts): string {
   const isBalanced =
     shortHead.split('(').length === shortHead.split(')').length;
   const term = isBalanced ? shortHead : shortHead.replace(/ ?\(.*|\)/g, '');
-  return term && countWords(qualifier) > 1 ? `${term} (${qualifier})` : term;
+  const qualifiedTerm = `${term} (${qualifier})`;
+  return term &&
+    countWords(qualifier) > 1 &&
+    qualifiedTerm.length <= MAX_QUALIFIED_TERM_LENGTH
+    ? qualifiedTerm
+    : term;
 }
 
 /** Starts a new sense where the terms change to verbs, or from verbs to a noun with an article. */
@@ -144,6 +150,8 @@ export interface ParsedSense {
 
 export function parseGloss(gloss: string): ParsedSense[] {
   return modernizeGloss(gloss)
+    .replace(/;(?=applied )/g, ', ')
+    .split(CLAUSE_SEPARATOR)
     .flatMap(clause => splitSenses(groupFragments(splitFragments(clause))))
     .map(sense => ({
       terms: sense.map(formatTerm).filter(term => term !== ''),

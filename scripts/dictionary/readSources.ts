@@ -8,12 +8,12 @@ import type {
   PartOfSpeech,
   SourceId,
 } from '../../src/services/dictionary/dictionaryEntry';
-import { restoreCase } from './englishWords';
+import { hasProperName, restoreCase } from './englishWords';
 import { parseGloss, type ParsedSense } from './parseGloss';
 import { readTable } from './readTable';
 
 export interface SourceRow {
-  sourceId: Exclude<SourceId, 'model'>;
+  sourceId: Exclude<SourceId, 'model' | 'contributor'>;
   spelling: string;
   /** Whether `spelling` was converted from Latin. */
   isConverted: boolean;
@@ -22,7 +22,7 @@ export interface SourceRow {
 
 interface SourceFile {
   fileName: string;
-  sourceId: Exclude<SourceId, 'model'>;
+  sourceId: SourceRow['sourceId'];
   /** Whether the source capitalizes glosses arbitrarily. */
   hasUnreliableCase?: boolean;
 }
@@ -77,7 +77,7 @@ const REGIONAL_LANGUAGES =
   /^(Santali|English|Hindi|Bengali|Bangla|Odia|Assamese|Nepali|Urdu|Sanskrit|Ol Chiki)$/i;
 /** These emoji names describe a picture and do not translate the headword. */
 const EMOJI_DESCRIPTION =
-  /:|\b(face|hands?|with|button|pointing|person|speech)\b/;
+  /:|\b(face|hands?|with|button|pointing|person|speech|symbol|facing|thought|bubble|salute|flag|points|struck|interrobang|asterism|overline|caret|love|rolling|exploding|grinning|map|deaf|entry|hearts|mark|together|oncoming)\b/;
 /** A word starts with a full letter and has a vowel. */
 const WELL_FORMED_WORD = /^(?=.*[ᱚᱟᱤᱩᱮᱳ])[ᱚ-ᱶ][ᱚ-ᱽ]*$/;
 const PLURAL_FORM = /^.{3,}(ᱠᱚ|ᱠᱤᱱ)$/;
@@ -111,6 +111,12 @@ function isWellFormed(spelling: string): boolean {
   );
 }
 
+function hasLanguageName(gloss: string, languageNames: Set<string>): boolean {
+  return [gloss, ...gloss.split(/,? /)].some(
+    text => /^[A-Z]/.test(text) && languageNames.has(text.toLowerCase()),
+  );
+}
+
 function selectGlosses(
   file: SourceFile,
   gloss: string,
@@ -125,10 +131,14 @@ function selectGlosses(
   return gloss
     .split('; ')
     .filter(text => text.split(' ').length <= MAX_PHRASEBOOK_WORD_COUNT)
+    .filter(text => !hasLanguageName(text, languageNames))
+    .flatMap(text => restoreCase(text) ?? [])
     .filter(
-      text => !(/^[A-Z]/.test(text) && languageNames.has(text.toLowerCase())),
-    )
-    .flatMap(text => restoreCase(text) ?? []);
+      text =>
+        file.sourceId !== 'hembram' ||
+        !hasProperName(text) ||
+        REGIONAL_LANGUAGES.test(text),
+    );
 }
 
 export function readSources(
@@ -152,7 +162,8 @@ export function readSources(
         .filter(spelling => senses.length > 0 && isWellFormed(spelling))
         .filter(
           spelling =>
-            file.sourceId !== 'gatitos' || !PLURAL_FORM.test(spelling),
+            !['gatitos', 'cldr'].includes(file.sourceId) ||
+            !PLURAL_FORM.test(spelling),
         )
         .map(spelling => ({
           sourceId: file.sourceId,

@@ -42,7 +42,7 @@ export const dictionaryStrings = defineStrings({
     },
   },
   sat: {
-    searchLabel: 'ᱚᱞ ᱪᱤᱠᱤ ᱥᱮ ᱤᱝᱨᱟᱡᱤ',
+    searchLabel: 'ᱟᱹᱲᱟᱹ ᱥᱮᱸᱫᱽᱨᱟ',
     showKeyboard: 'ᱚᱞ ᱪᱤᱠᱤ ᱠᱤᱵᱚᱰ ᱩᱫᱩᱜ ᱢᱮ',
     hideKeyboard: 'ᱚᱞ ᱪᱤᱠᱤ ᱠᱤᱵᱚᱰ ᱩᱠᱩᱭ ᱢᱮ',
     emptyTitle: 'ᱟᱹᱲᱟᱹ ᱥᱮᱸᱫᱽᱨᱟᱭ ᱢᱮ',
@@ -67,7 +67,7 @@ export const dictionaryStrings = defineStrings({
       'ᱱᱚᱶᱟ ᱵᱟᱱᱟᱱ ᱫᱚ ᱨᱳᱢᱟᱱ ᱪᱤᱠᱤ ᱠᱷᱚᱱ ᱵᱚᱫᱚᱞ ᱟᱠᱟᱱᱟ ᱾ ᱚᱞ ᱪᱤᱠᱤ ᱚᱞ ᱨᱮ ᱵᱟᱝ ᱧᱟᱢ ᱟᱠᱟᱱᱟ ᱾',
     modelLabelledNotice:
       'ᱱᱚᱸᱰᱮ AI ᱚᱞ ᱟᱠᱟᱫ ᱢᱮᱱᱮᱛ ᱢᱮᱱᱟᱜᱼᱟ ᱾ ᱥᱟᱱᱛᱟᱲᱤ ᱨᱚᱲ ᱦᱚᱲ ᱵᱟᱠᱚ ᱧᱮᱞ ᱟᱠᱟᱫᱟ ᱾',
-    // The terms that no source gives in Santali stay in English.
+    // No source has terms for postposition, particle and suffix, so these three are descriptions.
     partsOfSpeech: {
       noun: 'ᱧᱩᱱᱩᱢ',
       verb: 'ᱠᱟᱱᱣᱟ',
@@ -75,11 +75,11 @@ export const dictionaryStrings = defineStrings({
       adverb: 'ᱛᱚᱱᱚᱲ',
       pronoun: 'ᱩᱧᱩᱢ',
       number: 'ᱮᱞ',
-      postposition: 'postposition',
+      postposition: 'ᱛᱟᱭᱚᱢ ᱟᱹᱲᱟᱹ',
       conjunction: 'ᱛᱚᱱᱚᱝ',
       interjection: 'ᱦᱟᱱᱟᱣ',
-      particle: 'particle',
-      suffix: 'suffix',
+      particle: 'ᱦᱩᱰᱤᱧ ᱟᱹᱲᱟᱹ',
+      suffix: 'ᱛᱟᱭᱚᱢ ᱡᱚᱲᱟᱣ',
     },
   },
 });

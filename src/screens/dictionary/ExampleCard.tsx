@@ -47,6 +47,7 @@ export function ExampleCard({
               </AppText>
               <AppText
                 variant="secondary"
+                numberOfLines={2}
                 color={isCurrent ? 'onPrimaryTint' : 'textSecondary'}
               >
                 {gloss}

@@ -9,13 +9,25 @@ import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
+import { createSearchKey } from '../../language/spelling';
 import { commonStrings } from '../../localization/commonStrings';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
 import type { DictionaryEntry } from '../../services/dictionary/dictionaryEntry';
 
-/** A longer headword does not fit a 320 dp screen at the large size. */
-const MAX_LARGE_HEADWORD_LENGTH = 8;
+const MAX_HEADWORD_SIZE = 44;
+const MIN_HEADWORD_SIZE = 20;
 const MAX_HEADWORD_SCALE = 1.3;
+/** Font size times letter count that fits one line of a 320 dp screen at the largest scale. */
+const LINE_CAPACITY = 260;
+
+/** Shrinks a long headword, which would otherwise break inside a word. */
+function getHeadwordSize(headword: string): number {
+  const letterCount = Math.max(
+    ...headword.split(' ').map(word => createSearchKey(word).length),
+  );
+  const fittingSize = Math.floor(LINE_CAPACITY / letterCount);
+  return Math.max(MIN_HEADWORD_SIZE, Math.min(MAX_HEADWORD_SIZE, fittingSize));
+}
 
 export function HeadwordCard({
   entry,
@@ -39,7 +51,7 @@ export function HeadwordCard({
         role="heading"
         selectable
         isBold
-        size={entry.headword.length > MAX_LARGE_HEADWORD_LENGTH ? 30 : 44}
+        size={getHeadwordSize(entry.headword)}
         maxFontSizeMultiplier={MAX_HEADWORD_SCALE}
       >
         {entry.headword}

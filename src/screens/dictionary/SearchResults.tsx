@@ -30,7 +30,6 @@ export function SearchResults({
     return (
       <EmptyState
         icon="search"
-        tone="muted"
         title={strings.noResultTitle}
         message={strings.noResultMessage}
       />

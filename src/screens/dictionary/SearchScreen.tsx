@@ -1,10 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   useCallback,
   useDeferredValue,
   useState,
   type ReactElement,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
 import { KeyboardView } from '../../components/keyboard/KeyboardView';
 import { Screen } from '../../components/Screen';
@@ -37,6 +38,23 @@ export function SearchScreen({
       navigation.navigate('Entry', { entryId });
     },
     [navigation],
+  );
+
+  // Android's back button closes a keyboard before it leaves the screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isKeyboardOpen || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setIsKeyboardOpen(false);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isKeyboardOpen]),
   );
 
   function toggleKeyboard(): void {

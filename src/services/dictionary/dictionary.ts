@@ -8,7 +8,7 @@ import { findSpellings, findWord, searchOlChiki } from './olChikiSearch';
 import { MAX_RESULT_COUNT } from './sortedIndex';
 
 /** Bounds the time of a query when a whole text is pasted. */
-const MAX_QUERY_LENGTH = 120;
+const MAX_QUERY_LENGTH = 250;
 /** Quotation marks and sentence punctuation around a pasted word. */
 const OUTER_PUNCTUATION = /^[\s"“”‘']+|[\s"“”,;?!᱾᱿]+$/g;
 

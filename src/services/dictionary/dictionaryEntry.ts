@@ -7,6 +7,7 @@ export const SOURCE_NAMES = {
   campbell: 'Campbell (1899)',
   cldr: 'Unicode CLDR',
   gatitos: 'GATITOS',
+  contributor: 'Santali Keyboard contributors',
 };
 
 /** `model` marks an entry with a model-labelled sense. */

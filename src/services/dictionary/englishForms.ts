@@ -1,8 +1,9 @@
 /** English inflection and spelling variation, for finding the form that a gloss uses. */
 
-/** Each group is a base form followed by its irregular forms. */
+/** Each group is a base form followed by its irregular or ambiguous forms. */
 const IRREGULAR_GROUPS =
   'be am is are was were been,bear bore born,beat beaten,become became,' +
+  'big bigger biggest,hot hotter hottest,thin thinner,fat fatter,' +
   'begin began begun,bend bent,bind bound,bite bit bitten,bleed bled,' +
   'blow blew blown,break broke broken,bring brought,build built,burn burnt,' +
   'buy bought,catch caught,child children,choose chose chosen,come came,' +
@@ -42,7 +43,7 @@ const INFLECTION_RULES: [RegExp, string][] = [
   [/^(.*[^aeiou][aeiou][^aeiouwxy])(?:ed|ing|er|est)$/, '$1e'],
   [/^(.{3,})(?:ed|ing|er|est|ly)$/, '$1'],
   [/^(.{2,})(?:ed|ing|er|est)$/, '$1e'],
-  [/^(.{2,}([^aeiou]))\2(?:ed|ing|er|est)$/, '$1'],
+  [/^(.{2,}([^aeiou]))\2(?:ed|ing)$/, '$1'],
 ];
 
 /** Returns the words that `word` may be an inflection of. Some are not words. */

@@ -6,10 +6,16 @@ import {
   getEnglishKey,
   getEnglishWords,
   getRomanKey,
+  getRomanPrefixKeys,
   removeDiacritics,
 } from './searchKeys';
 import { findCompletions, findRecord, type IndexRecord } from './sortedIndex';
-import { listRomanStems, scoreStem } from './stems';
+import {
+  listRomanStems,
+  precedesCompletion,
+  selectStem,
+  type StemMatch,
+} from './stems';
 
 /** A query that is a word of both languages is read as Santali only if that word is this much more frequent. */
 const ENGLISH_PREFERENCE = 4;
@@ -18,8 +24,10 @@ const INFLECTION_DIVISOR = 4;
 /** The less likely language loses its second place when it is this much rarer. */
 const NEGLIGIBLE_RATIO = 20;
 /** For each result of `getRomanDistance`, how much less likely the query means that word. */
-const DISTANCE_DIVISORS = [1e-6, 1, 50];
-const LOOSE_DISTANCE = 2;
+const DISTANCE_DIVISORS = [1e-6, 1, 4, 20];
+const LOOSE_DISTANCE = 3;
+/** Words and the punctuation that senses have. Any other character matches nothing. */
+const SENSE_TEXT = /^[a-z0-9 ,.:;()/&"“”]+$/;
 /** The roman key is loose, so only a common word is accepted as a stem. Per million words. */
 const MIN_ROMAN_STEM_FREQUENCY = 20;
 
@@ -40,14 +48,14 @@ function findEnglishRecord(index: string, key: string): IndexRecord | null {
   return null;
 }
 
-/** Lower is closer: the same diacritics, then the same letters, then only the same key. */
+/** 0: equal, with diacritics. 1: equal, with none. 2: equal but for diacritics. 3: only the keys are equal. */
 function getRomanDistance(entry: DictionaryEntry, text: string): number {
   const plainText = removeDiacritics(text);
   const typedText = text.toLowerCase().normalize('NFC').replace(/['ʼ]/g, '’');
-  if (typedText !== plainText && entry.romanized === typedText) {
-    return 0;
+  if (entry.romanized === typedText) {
+    return typedText === plainText ? 1 : 0;
   }
-  return removeDiacritics(entry.romanized) === plainText ? 1 : LOOSE_DISTANCE;
+  return removeDiacritics(entry.romanized) === plainText ? 2 : LOOSE_DISTANCE;
 }
 
 /** The frequency of the result is 0 if its first entry has other letters than `text`. */
@@ -75,17 +83,39 @@ function findRomanRecord(
   };
 }
 
-function findRomanStem(data: DictionaryData, key: string): number[] {
-  return listRomanStems(key)
-    .flatMap(stem => findRecord(data.roman.keys, getRomanKey(stem)) ?? [])
-    .filter(record => record.frequency >= MIN_ROMAN_STEM_FREQUENCY)
-    .sort(
-      (a, b) =>
-        scoreStem(b.key.length, b.frequency) -
-        scoreStem(a.key.length, a.frequency),
-    )
-    .slice(0, 1)
-    .map(record => record.entryOffsets[0]);
+function findRomanCompletions(
+  data: DictionaryData,
+  text: string,
+): IndexRecord | null {
+  const records = getRomanPrefixKeys(text).flatMap(
+    key => findCompletions(data.roman, key) ?? [],
+  );
+  return records.length > 0
+    ? {
+        key: text,
+        frequency: Math.max(...records.map(record => record.frequency)),
+        entryOffsets: records
+          .flatMap(record => record.entryOffsets)
+          .sort((a, b) => a - b),
+      }
+    : null;
+}
+
+/** Returns the entry that `key` is most likely an inflection of, or null. */
+function findRomanStem(data: DictionaryData, key: string): StemMatch | null {
+  return selectStem(
+    listRomanStems(key).flatMap(stem => {
+      const record = findRecord(data.roman.keys, getRomanKey(stem));
+      if (!record || record.frequency < MIN_ROMAN_STEM_FREQUENCY) {
+        return [];
+      }
+      return {
+        offset: record.entryOffsets[0],
+        endingLength: key.length - stem.length,
+        frequency: record.frequency,
+      };
+    }),
+  );
 }
 
 /** The likelier language leads. The best entry of the other is second, so that it stays in view. */
@@ -110,23 +140,36 @@ function mergeLanguages(
       ];
 }
 
-/** Returns the entries with one sense that has every word of `key`. */
-function findGlossMatches(data: DictionaryData, key: string): number[] {
-  const records = key
-    .split(' ')
-    .map(word => findEnglishRecord(data.glossWords, word));
-  if (!records.every(record => record !== null)) {
+function hasWords(sense: string, records: IndexRecord[]): boolean {
+  const senseKey = getEnglishKey(sense);
+  // The substring test rejects most senses before the costlier split into words.
+  return (
+    records.every(({ key }) => senseKey.includes(key)) &&
+    records.every(({ key }) => getEnglishWords(sense).includes(key))
+  );
+}
+
+/** Returns the entries with one sense that has every word of `text`. */
+function findGlossMatches(data: DictionaryData, text: string): number[] {
+  const key = getEnglishKey(text);
+  if (!key.includes(' ')) {
+    return findEnglishRecord(data.glossWords, key)?.entryOffsets ?? [];
+  }
+  const words = SENSE_TEXT.test(key) ? [...new Set(getEnglishWords(text))] : [];
+  const records = words.map(word => findEnglishRecord(data.glossWords, word));
+  if (words.length === 0 || !records.every(record => record !== null)) {
     return [];
   }
-  if (records.length === 1) {
-    return records[0].entryOffsets;
-  }
-  const [rarest] = [...records].sort((a, b) => a.frequency - b.frequency);
-  return rarest.entryOffsets.filter(offset =>
-    readEntry(data.entries, offset).senses.some(sense => {
-      const senseWords = getEnglishWords(sense);
-      return records.every(record => senseWords.includes(record.key));
-    }),
+  // Each list is truncated, so the shortest is the most likely to be complete.
+  const [shortest] = [...records].sort(
+    (a, b) =>
+      a.entryOffsets.length - b.entryOffsets.length ||
+      a.frequency - b.frequency,
+  );
+  return shortest.entryOffsets.filter(offset =>
+    readEntry(data.entries, offset).senses.some(sense =>
+      hasWords(sense, records),
+    ),
   );
 }
 
@@ -150,18 +193,23 @@ export function searchLatin(data: DictionaryData, query: string): number[] {
   if (romanKey === '') {
     return [];
   }
+  const exactMatches = findExactMatches(data, text);
+  const englishCompletions = findCompletions(data.english, englishKey);
+  const completions = mergeLanguages(
+    englishCompletions,
+    findRomanCompletions(data, text),
+  );
+  const glossMatches = findGlossMatches(data, text);
+  const isUnmatched =
+    exactMatches.length === 0 &&
+    !englishCompletions &&
+    glossMatches.length === 0;
+  const stem = isUnmatched ? findRomanStem(data, romanKey) : null;
   const offsets = [
-    ...findExactMatches(data, text),
-    ...mergeLanguages(
-      findCompletions(data.english, englishKey),
-      findCompletions(data.roman, romanKey),
-    ),
-    ...findGlossMatches(data, englishKey),
+    ...exactMatches,
+    ...(stem && precedesCompletion(stem, completions[0]) ? [stem.offset] : []),
+    ...completions,
+    ...glossMatches,
   ];
-  if (offsets.length > 0) {
-    return offsets;
-  }
-  return text.includes(' ')
-    ? findEachWord(data, text)
-    : findRomanStem(data, romanKey);
+  return offsets.length > 0 ? offsets : findEachWord(data, text);
 }

@@ -4,18 +4,18 @@ import type { DictionaryData } from './dictionaryData';
 import { readEntry, type DictionaryEntry } from './dictionaryEntry';
 import { getVariantKey } from './searchKeys';
 import { findCompletions, findRecord } from './sortedIndex';
-import { listOlChikiStems, scoreStem } from './stems';
-
-/** A shorter ending is more often the start of a word that is still being typed. */
-const MIN_EVIDENT_ENDING_LENGTH = 2;
+import {
+  listOlChikiStems,
+  precedesCompletion,
+  selectStem,
+  type StemMatch,
+} from './stems';
 
 interface SpellingMatches {
   /** Entries that have the text as headword or variant, with or without marks. */
   exact: number[];
   /** Entries whose spelling differs in a way that writers vary. */
   similar: number[];
-  /** Of the most frequent of them all, in a million words. */
-  frequency: number;
 }
 
 /** Lower is closer; null if only the variant key matches. */
@@ -50,32 +50,28 @@ export function findSpellings(
     similar: matches
       .filter(match => match.distance === null)
       .map(match => match.offset),
-    frequency: record?.frequency ?? 0,
   };
-}
-
-interface StemMatch {
-  offset: number;
-  endingLength: number;
 }
 
 /** Returns the entry that `word` is most likely an inflection of, or null. */
 function findStem(data: DictionaryData, word: string): StemMatch | null {
-  const matches = listOlChikiStems(word).flatMap(stem => {
-    const { exact, similar, frequency } = findSpellings(data, stem);
-    return [...exact, ...similar].slice(0, 1).map(offset => ({
-      offset,
-      endingLength: word.length - stem.length,
-      score: scoreStem(createSearchKey(stem).length, frequency),
-    }));
-  });
-  return matches.sort((a, b) => b.score - a.score)[0] ?? null;
+  const letterCount = createSearchKey(word).length;
+  return selectStem(
+    listOlChikiStems(word).flatMap(stem => {
+      const { exact, similar } = findSpellings(data, stem);
+      return [...exact, ...similar].slice(0, 1).map(offset => ({
+        offset,
+        endingLength: letterCount - createSearchKey(stem).length,
+        frequency: readEntry(data.entries, offset).frequency,
+      }));
+    }),
+  );
 }
 
 /** Returns the one entry that `word` leads to, directly or by its stem, or none. An entry that is not in use yields to a stem. */
 export function findWord(data: DictionaryData, word: string): number[] {
-  const { exact, similar, frequency } = findSpellings(data, word);
-  if (exact.length > 0 && frequency > 0) {
+  const { exact, similar } = findSpellings(data, word);
+  if (exact.length > 0 && readEntry(data.entries, exact[0]).frequency > 0) {
     return exact.slice(0, 1);
   }
   const stem = findStem(data, word);
@@ -95,26 +91,22 @@ export function searchOlChiki(data: DictionaryData, query: string): number[] {
   const { exact, similar } = findSpellings(data, query);
   const completions = findCompletions(data.headwords, key)?.entryOffsets ?? [];
   const stem = findStem(data, query);
-  const inexactMatches = [...similar, ...(stem ? [stem.offset] : [])].sort(
-    (a, b) => a - b,
-  );
+  const stems = stem ? [stem.offset] : [];
   // A common word in another spelling, or with a clear ending, precedes rarer completions.
-  const leadingMatches = inexactMatches.filter(
-    offset =>
-      offset < completions[0] &&
-      (offset !== stem?.offset ||
-        stem.endingLength >= MIN_EVIDENT_ENDING_LENGTH),
-  );
-  const words = query.split(' ');
-  const wordMatches =
-    words.length > 1
-      ? words.flatMap(word => findWord(data, word.replace(/[^ᱚ-ᱽ]/g, '')))
-      : [];
+  const leadingMatches = [
+    ...similar.filter(offset => offset < (completions[0] ?? Infinity)),
+    ...(stem && precedesCompletion(stem, completions[0]) ? stems : []),
+  ].sort((a, b) => a - b);
+  const words = query.match(/[ᱚ-ᱽ]+/g) ?? [];
+  const wordMatches = query.includes(' ')
+    ? words.flatMap(word => findWord(data, word))
+    : [];
   return [
     ...exact,
     ...leadingMatches,
     ...completions,
-    ...inexactMatches,
+    ...similar,
+    ...stems,
     ...wordMatches,
   ];
 }

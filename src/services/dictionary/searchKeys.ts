@@ -44,7 +44,8 @@ export function removeDiacritics(text: string): string {
 export function getEnglishKey(text: string): string {
   return foldEnglishSpelling(removeDiacritics(text))
     .replace(/-/g, ' ')
-    .replace(/^(to be|to|an?|the) (?=\S)/, '');
+    .replace(/^(to be|to|an?|the) (?=\S)/, '')
+    .replace(/^\(([^()]+)\)/, '$1');
 }
 
 export function getEnglishWords(text: string): string[] {
@@ -53,7 +54,7 @@ export function getEnglishWords(text: string): string[] {
 
 /** Removes what people write inconsistently in romanized Santali. Applied in order. */
 const ROMAN_FOLDING_RULES: FoldingRule[] = [
-  [/[ -]/g, ''],
+  [/ /g, ''],
   [/ɔ/g, 'o'],
   [/ə/g, 'a'],
   [/ɛ/g, 'e'],
@@ -70,14 +71,23 @@ const ROMAN_FOLDING_RULES: FoldingRule[] = [
   [/([aei])[uw]/g, '$1o'],
   [/([aou])[iy]/g, '$1e'],
   // A checked consonant is written voiced or voiceless: dag and dak’.
-  [/g(?![aeiou])/g, 'k'],
-  [/j(?![aeiou])/g, 'c'],
-  [/d(?![aeiou])/g, 't'],
-  [/b(?![aeiou])/g, 'p'],
-  [/([a-z])\1+/g, '$1'],
+  [/\Bg(?![aeiou])/g, 'k'],
+  [/\Bj(?![aeiou])/g, 'c'],
+  [/\Bd(?![aeiou])/g, 't'],
+  [/\Bb(?![aeiou])/g, 'p'],
+  [/-/g, ''],
+  [/([a-z])\1/g, '$1'],
 ];
 
 /** The key of a romanized headword or query: dak’, dak, daak and dag share one. */
 export function getRomanKey(text: string): string {
   return applyRules(removeDiacritics(text), ROMAN_FOLDING_RULES);
+}
+
+/** Returns the keys that a word starting with `text` may start with: "bab" continues as bap’ or baba. */
+export function getRomanPrefixKeys(text: string): string[] {
+  const keyBeforeVowel = /[gjdb]$/i.test(text)
+    ? getRomanKey(`${text}a`).slice(0, -1)
+    : getRomanKey(text);
+  return [...new Set([getRomanKey(text), keyBeforeVowel])];
 }

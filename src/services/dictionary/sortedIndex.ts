@@ -79,7 +79,7 @@ export function findRecord(index: string, key: string): IndexRecord | null {
     : null;
 }
 
-/** Combines the records of the keys that extend `prefix`, the most frequent first. */
+/** Lists the best entry of each key that extends `prefix`, by frequency, and then the runners-up. */
 export function mergeCompletions(
   prefix: string,
   records: IndexRecord[],
@@ -88,9 +88,12 @@ export function mergeCompletions(
     (a, b) =>
       b.frequency - a.frequency || a.entryOffsets[0] - b.entryOffsets[0],
   );
-  const offsets = sortedRecords.flatMap(record =>
-    record.entryOffsets.slice(0, MAX_ENTRY_COUNT_PER_COMPLETION),
-  );
+  const offsets = [
+    ...sortedRecords.map(record => record.entryOffsets[0]),
+    ...sortedRecords.flatMap(record =>
+      record.entryOffsets.slice(1, MAX_ENTRY_COUNT_PER_COMPLETION),
+    ),
+  ];
   return {
     key: prefix,
     frequency: sortedRecords[0].frequency,

@@ -73,10 +73,44 @@ export function listRomanStems(key: string): string[] {
   return listStems(key, text => ROMAN_ENDING.test(text));
 }
 
-/** A stem that is one letter longer is preferred, unless it is this much rarer. */
-const LETTER_LIKELIHOOD_RATIO = 12;
+export interface StemMatch {
+  /** Of the stem's entry. */
+  offset: number;
+  endingLength: number;
+  /** Of the stem, in a million words. */
+  frequency: number;
+}
 
-/** Returns the likelihood that a stem of `stemLength` with this frequency is the word's. */
-export function scoreStem(stemLength: number, frequency: number): number {
-  return (1 + frequency) * LETTER_LIKELIHOOD_RATIO ** stemLength;
+/** A stem that is one letter longer is preferred, unless it is this much rarer. */
+const LETTER_LIKELIHOOD_RATIO = 8;
+/** Keeps the very frequent two-letter particles from claiming longer words. */
+const MAX_STEM_FREQUENCY = 1000;
+/** A shorter ending is as often a chance match, or a word that is still being typed. */
+const MIN_EVIDENT_ENDING_LENGTH = 2;
+
+function getLikelihood({ endingLength, frequency }: StemMatch): number {
+  const effectiveLength = Math.max(endingLength, MIN_EVIDENT_ENDING_LENGTH);
+  return (
+    (1 + Math.min(frequency, MAX_STEM_FREQUENCY)) /
+    LETTER_LIKELIHOOD_RATIO ** effectiveLength
+  );
+}
+
+/** Returns the likeliest of the ways to split one word, or null if there is none. */
+export function selectStem(matches: StemMatch[]): StemMatch | null {
+  return (
+    [...matches].sort((a, b) => getLikelihood(b) - getLikelihood(a))[0] ?? null
+  );
+}
+
+/** Returns whether `stem` ranks above the best word that extends the query, if there is one. */
+export function precedesCompletion(
+  stem: StemMatch,
+  completionOffset: number | undefined,
+): boolean {
+  return (
+    completionOffset === undefined ||
+    (stem.endingLength >= MIN_EVIDENT_ENDING_LENGTH &&
+      stem.offset < completionOffset)
+  );
 }
