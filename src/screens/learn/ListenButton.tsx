@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -47,12 +49,19 @@ export function ListenButton({
     );
   }
   return (
-    <Touchable
-      aria-label={label}
-      onPress={playText}
-      style={tw`w-14 h-14 items-center justify-center rounded-full bg-primaryTint`}
-    >
-      <Icon name={STATUS_ICONS[status]} size={28} color="onPrimaryTint" />
-    </Touchable>
+    <View style={tw`items-center max-w-24`}>
+      <Touchable
+        aria-label={label}
+        onPress={playText}
+        style={tw`w-14 h-14 items-center justify-center rounded-full bg-primaryTint`}
+      >
+        <Icon name={STATUS_ICONS[status]} size={28} color="onPrimaryTint" />
+      </Touchable>
+      {status === 'failed' && (
+        <AppText variant="secondary" size={12} style={tw`text-center`}>
+          {label}
+        </AppText>
+      )}
+    </View>
   );
 }
