@@ -13,6 +13,8 @@ export interface Occurrence {
 }
 
 export interface Sentence {
+  /** As written. */
+  text: string;
   occurrences: Occurrence[];
   /** How much each occurrence counts. */
   weight: number;

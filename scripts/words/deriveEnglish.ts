@@ -71,6 +71,7 @@ export function deriveEnglish(dataDirectory: string): WordTables {
   const sentences: Sentence[] = Object.entries(TEXT_WEIGHTS).flatMap(
     ([fileName, weight]) =>
       readLines(dataDirectory, fileName).map(line => ({
+        text: line,
         occurrences: findOccurrences(line, 'latin').filter(
           ({ word }) => !INFLATED_NAMES.test(word),
         ),

@@ -4,14 +4,14 @@ import {
   scaleCounts,
   selectHighestCounts,
 } from './estimateFrequencies';
-import { estimateSuffixes, getSuffixedCount } from './estimateSuffixes';
+import { estimateSuffixes } from './estimateSuffixes';
 import type { SantaliSources } from './santaliSources';
 import { addCount, MILLION, type Counts, type WordTables } from './wordTables';
 
 const MAX_WORD_COUNT = 110000;
 const MAX_BIGRAM_COUNT = 150000;
-/** The part of a stem's count that its attested suffixed forms share. */
-const STEM_COUNT_SHARE = 0.03;
+/** Flattens the counts: any corpus overstates its own frequent words. */
+const COUNT_EXPONENT = 0.85;
 
 /** A mark after a letter that cannot take it, a doubled mark, or a final ᱼ. */
 const MISSPELLING = /[^ᱚᱟᱤᱩᱮᱳ][ᱹᱺ]|([ᱸ-ᱽ])\1|ᱼ$|(.)\2\2/;
@@ -22,19 +22,17 @@ export function deriveSantali({
 }: SantaliSources): WordTables {
   const attestedCounts = countWords(sentences);
   listedCounts.forEach((count, word) => addCount(attestedCounts, word, count));
-  const suffixes = estimateSuffixes(attestedCounts);
 
   const counts: Counts = new Map();
   attestedCounts.forEach((count, word) => {
     if (!MISSPELLING.test(word)) {
-      const suffixedCount = getSuffixedCount(word, attestedCounts, suffixes);
-      counts.set(word, count + STEM_COUNT_SHARE * suffixedCount);
+      counts.set(word, count ** COUNT_EXPONENT);
     }
   });
   const shares = scaleCounts(selectHighestCounts(counts, MAX_WORD_COUNT), 1);
   return {
     words: scaleCounts(shares, MILLION),
     bigrams: estimateBigrams(sentences, shares, MAX_BIGRAM_COUNT),
-    suffixes,
+    suffixes: estimateSuffixes(attestedCounts),
   };
 }

@@ -1,29 +1,46 @@
 import { isSentenceStart } from '../../src/engine/prediction/modelFormat';
 import type { Sentence } from './corpus';
-import { addCount, sumValues, type Counts } from './wordTables';
+import {
+  addCount,
+  ensureMap,
+  sumValues,
+  type Counts,
+  type NestedCounts,
+} from './wordTables';
 
 /** Occurrences taken from each word: one use in a heavy source may be chance. */
 const UNIGRAM_DISCOUNT = 0.5;
-/** A field's first word is ranked by frequency alone, so first words count more. */
-const FIRST_WORD_FACTOR = 2;
+/**
+ * A bigram that occurs n times counts as n to this power, since the bigram table
+ * already predicts it. First words count in full: a field's first word is ranked
+ * by frequency alone.
+ */
+const REPETITION_EXPONENT = 0.2;
 
 /** Returns the weighted, discounted count of each word of `sentences`. */
 export function countWords(sentences: Sentence[]): Counts {
-  const counts: Counts = new Map();
   const occurrenceCounts: Counts = new Map();
-  for (const { occurrences, weight } of sentences) {
+  const bigramCounts: NestedCounts = new Map();
+  for (const { occurrences } of sentences) {
     for (const { word, previousWord } of occurrences) {
-      const isFirst = isSentenceStart(previousWord);
-      addCount(counts, word, isFirst ? weight * FIRST_WORD_FACTOR : weight);
       addCount(occurrenceCounts, word, 1);
+      if (previousWord !== null && !isSentenceStart(previousWord)) {
+        addCount(ensureMap(bigramCounts, previousWord), word, 1);
+      }
     }
   }
-  occurrenceCounts.forEach((occurrenceCount, word) =>
-    counts.set(
-      word,
-      (counts.get(word) ?? 0) * (1 - UNIGRAM_DISCOUNT / occurrenceCount),
-    ),
-  );
+  const counts: Counts = new Map();
+  for (const { occurrences, weight } of sentences) {
+    for (const { word, previousWord } of occurrences) {
+      const bigramCount = bigramCounts.get(previousWord ?? '')?.get(word) ?? 1;
+      const discount = UNIGRAM_DISCOUNT / (occurrenceCounts.get(word) ?? 1);
+      addCount(
+        counts,
+        word,
+        weight * (1 - discount) * bigramCount ** (REPETITION_EXPONENT - 1),
+      );
+    }
+  }
   return counts;
 }
 

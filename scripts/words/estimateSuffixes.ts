@@ -17,7 +17,7 @@ const MIN_STEM_RATIO = 1;
 /** Each word counts at most this much, so that productivity outweighs frequency. */
 const MAX_WORD_WEIGHT = 3;
 const MIN_STEM_COUNT = 20;
-const MAX_SUFFIX_COUNT = 150;
+const MAX_SUFFIX_COUNT = 400;
 /** The weight of all stems' suffixes in the row of one final character. */
 const POOLED_WEIGHT = 30;
 
@@ -69,19 +69,4 @@ export function estimateSuffixes(counts: Counts): NestedCounts {
     rows.set(stemEnding, selectHighestCounts(shares, MAX_SUFFIX_COUNT));
   });
   return rows;
-}
-
-/** Returns the count that the stems in `counts` imply for `word`. */
-export function getSuffixedCount(
-  word: string,
-  counts: Counts,
-  suffixes: NestedCounts,
-): number {
-  return sumValues(
-    findSplits(word, counts).map(
-      ({ stem, suffix }) =>
-        (counts.get(stem) ?? 0) *
-        (suffixes.get(stem.slice(-1))?.get(suffix) ?? 0),
-    ),
-  );
 }

@@ -6,25 +6,21 @@ import {
   readWordCounts,
   type Sentence,
 } from './corpus';
+import { weightConversation } from './weightConversation';
 import { addCount, type Counts } from './wordTables';
 
 /** A sentence that occurs in several sources counts once, for the first. */
 const TEXT_WEIGHTS: Record<string, number> = {
-  'corpus/santali/common_voice.txt': 6,
+  'corpus/santali/common_voice.txt': 4,
   'corpus/santali/tatoeba.txt': 3,
   'corpus/santali/hembram.txt': 3,
   'dictionary/parallel_sentences.tsv': 3,
-  'corpus/santali/in22_gen.txt': 3,
+  'corpus/santali/in22_gen.txt': 4,
   'corpus/santali/flores_dev.txt': 1,
   'corpus/santali/mmloso.txt': 1,
   'corpus/santali/indiccorp.txt': 0.5,
   'corpus/santali/mozilla_ui.txt': 0.2,
 };
-
-/** Multiplies the weight of a sentence that addresses someone or speaks of oneself. */
-const CONVERSATION_FACTOR = 5;
-const CONVERSATION_MARKER =
-  /[?!]|(?:^| )(?:ᱤᱧ|ᱟᱢ|ᱟᱞᱮ|ᱟᱵᱚ|ᱟᱯᱮ|ᱟᱞᱟᱝ|ᱟᱹᱞᱤᱧ|ᱟᱵᱮᱱ|ᱟᱞᱚᱢ|ᱵᱟᱹᱧ|ᱵᱟᱢ)(?:ᱟᱹ?ᱜ|[ᱭᱣ]ᱟᱜ|ᱫᱚ|ᱨᱮᱱ)?(?= )/;
 
 /** The weight of one use in a table of word counts. */
 const COUNT_TABLE_WEIGHTS: Record<string, number> = {
@@ -36,10 +32,10 @@ const COUNT_TABLE_WEIGHTS: Record<string, number> = {
 const WORD_LIST_WEIGHTS: Record<string, number> = {
   'corpus/santali/indiccorp_words.txt': 0.05,
   'corpus/santali/ofdn_words.txt': 0.05,
-  'dictionary/wiktionary.tsv': 1,
-  'dictionary/odisha_course_2018.tsv': 1,
-  'dictionary/hembram_open_dictionary.tsv': 0.5,
-  'dictionary/hembram_categories.tsv': 0.5,
+  'dictionary/wiktionary.tsv': 15,
+  'dictionary/odisha_course_2018.tsv': 15,
+  'dictionary/hembram_open_dictionary.tsv': 5,
+  'dictionary/hembram_categories.tsv': 5,
   'dictionary/hembram_glossary_sat_eng.tsv': 0.2,
   'dictionary/hembram_plant_names.tsv': 0.2,
   'dictionary/gatitos_ol_chiki.tsv': 0.5,
@@ -87,17 +83,17 @@ function readSentences(dataDirectory: string): Sentence[] {
       const occurrences = findOccurrences(text, 'olchiki', frequencies);
       const key = occurrences.map(({ word }) => word).join(' ');
       if (!sentences.has(key)) {
-        const factor = CONVERSATION_MARKER.test(text) ? CONVERSATION_FACTOR : 1;
         sentences.set(key, {
+          text,
           occurrences: occurrences.filter(
             ({ word }) => !INFLATED_NAMES.includes(word),
           ),
-          weight: weight * factor,
+          weight,
         });
       }
     }
   }
-  return [...sentences.values()];
+  return weightConversation([...sentences.values()]);
 }
 
 function readListedCounts(dataDirectory: string): Counts {

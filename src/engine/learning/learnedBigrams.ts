@@ -1,4 +1,4 @@
-import { streamRange, type WordStream } from '../prediction/wordStream';
+import { RangeStream, type WordStream } from '../prediction/wordStream';
 import type { KeyValueStore } from '../storage';
 import { hashText } from './hash';
 import { ShardedTable, type UsageColumn } from './shardedTable';
@@ -22,6 +22,7 @@ export class LearnedBigrams {
       name: 'bigrams',
       columnNames: ['count', 'lastUsed'],
       rankColumn: 'count',
+      maxLoadedShardCount: 32,
     });
   }
 
@@ -42,16 +43,28 @@ export class LearnedBigrams {
       total: shard.sumColumn('count', shard.findRange(keyPrefix)),
       getCount: word => shard.getValue(keyPrefix + word, 'count'),
       streamWords: prefix =>
-        streamRange(list, shard.findRange(keyPrefix + prefix)),
+        new RangeStream(list, shard.findRange(keyPrefix + prefix)),
     };
   }
 
-  /** Removes each bigram that has one of `words` on either side. */
-  removeWords(words: ReadonlySet<string>): void {
-    this.table.removeRows(({ keys }, index) => {
-      const [previousWord, word] = keys[index].split(WORD_SEPARATOR);
-      return words.has(previousWord) || words.has(word);
-    });
+  /**
+   * Removes each bigram that has one of `words` on either side. None of them was
+   * used after `lastUsed`, so a shard whose rows are all newer has none second.
+   */
+  removeWords(words: ReadonlySet<string>, lastUsed: number): void {
+    const shardNames = new Set([
+      ...[...words].map(getShardName),
+      ...this.table.findShardsUsedBy(lastUsed),
+    ]);
+    for (const shardName of shardNames) {
+      this.table.removeRows(shardName, key => {
+        const position = key.indexOf(WORD_SEPARATOR);
+        return (
+          words.has(key.slice(0, position)) ||
+          words.has(key.slice(position + 1))
+        );
+      });
+    }
   }
 }
 

@@ -8,8 +8,6 @@ import { RemovedWords } from './removedWords';
 
 export const MAX_WORD_COUNT = 20000;
 export const MAX_BIGRAM_COUNT = 50000;
-/** Eviction reads every shard, so it frees room for many batches at once. */
-const KEPT_SHARE_AFTER_EVICTION = 0.99;
 
 const FORMAT_VERSION = '1';
 /** The value of the settings' clear counter when this store was started. */
@@ -108,53 +106,40 @@ export class LearnedData {
   }
 
   private writeBatch(timeSeconds: number): void {
-    const tables = [this.words.table, this.bigrams.table];
-    const hasRemovals = this.wordsToPurge.size > 0;
-    if (hasRemovals) {
-      this.purgeRemovedWords();
-    }
-    const hasEvictions = this.evictRows();
+    const { words, bigrams, wordsToPurge } = this;
     if (!this.hasCurrentHeader()) {
       this.writeHeader();
     }
-    if (hasRemovals) {
+    if (wordsToPurge.size > 0) {
       this.removedWords.save();
+      wordsToPurge.forEach(word => words.removeWord(word));
+      bigrams.removeWords(wordsToPurge, Infinity);
     }
-    tables.forEach(table => table.save(timeSeconds));
-    this.wordsToPurge.clear();
-    if (hasRemovals || hasEvictions) {
-      tables.forEach(table => table.unloadShards());
+    const eviction = words.table.evictRows(MAX_WORD_COUNT);
+    bigrams.table.evictRows(MAX_BIGRAM_COUNT);
+    if (eviction.keys.size > 0) {
+      bigrams.removeWords(eviction.keys, eviction.lastUsed);
+    }
+    words.table.save(timeSeconds);
+    bigrams.table.save(timeSeconds);
+    if (wordsToPurge.size > 0) {
+      this.rewriteStore();
+      wordsToPurge.clear();
     }
   }
 
-  /** The store appends, so only a rewrite makes a removed word unreadable. */
-  private purgeRemovedWords(): void {
-    const { words, bigrams, wordsToPurge } = this;
-    // This throws before anything is erased if the store is full.
+  /** The store appends, so only a new file makes a removed word unreadable. */
+  private rewriteStore(): void {
+    const keys = [
+      ...this.words.table.getStoreKeys(),
+      ...this.bigrams.table.getStoreKeys(),
+    ];
+    const values = keys.map(key => this.store.getBytes(key));
+    this.store.erase();
+    this.writeHeader();
     this.removedWords.save();
-    const learnedWords = words.table.removeRows(({ keys }, index) =>
-      wordsToPurge.has(keys[index]),
+    values.forEach(
+      (bytes, index) => bytes && this.store.setBytes(keys[index], bytes),
     );
-    if (learnedWords.length > 0) {
-      bigrams.removeWords(wordsToPurge);
-      words.table.markAllUnsaved();
-      bigrams.table.markAllUnsaved();
-      this.store.erase();
-    }
-  }
-
-  /** Returns whether a table was over its cap. */
-  private evictRows(): boolean {
-    const { words, bigrams } = this;
-    const hasExcessWords = words.table.getRowCount() > MAX_WORD_COUNT;
-    if (hasExcessWords) {
-      const keptCount = MAX_WORD_COUNT * KEPT_SHARE_AFTER_EVICTION;
-      bigrams.removeWords(new Set(words.table.evictRows(keptCount)));
-    }
-    const hasExcessBigrams = bigrams.table.getRowCount() > MAX_BIGRAM_COUNT;
-    if (hasExcessBigrams) {
-      bigrams.table.evictRows(MAX_BIGRAM_COUNT * KEPT_SHARE_AFTER_EVICTION);
-    }
-    return hasExcessWords || hasExcessBigrams;
   }
 }

@@ -1,14 +1,10 @@
 import type { Script } from '../../language/lexicon';
 import { findLowerBound, type IndexRange } from '../prediction/indexRange';
 import { MAX_LEARNED_COUNT } from '../prediction/score';
-import {
-  compareScoredWords,
-  streamRange,
-  type ScoredWord,
-  type WordStream,
-} from '../prediction/wordStream';
+import { RangeStream, type WordStream } from '../prediction/wordStream';
 import type { KeyValueStore } from '../storage';
 import { ShardedTable } from './shardedTable';
+import { ShardMergeStream } from './shardMergeStream';
 
 const SHARD_NAME_LENGTH = 2;
 
@@ -33,6 +29,7 @@ export class LearnedWords {
       name: 'words',
       columnNames: ['count', 'lastUsed', 'confirmedCount', 'caseMask'],
       rankColumn: 'confirmedCount',
+      maxLoadedShardCount: 256,
     });
   }
 
@@ -43,6 +40,10 @@ export class LearnedWords {
       columns.confirmedCount[index] = isBundled || count > 1 ? count : 0;
       columns.caseMask[index] = caseMask ?? columns.caseMask[index];
     });
+  }
+
+  removeWord(word: string): void {
+    this.table.removeRows(getShardName(word), key => key === word);
   }
 
   getCount(word: string): number {
@@ -79,7 +80,8 @@ export class LearnedWords {
     includesUnconfirmed: boolean,
   ): WordStream {
     if (prefix.length < SHARD_NAME_LENGTH) {
-      return this.streamShards(
+      return new ShardMergeStream(
+        this.table,
         prefix === ''
           ? this.findShardRange(script)
           : this.table.getDirectory().findRange(prefix),
@@ -87,49 +89,10 @@ export class LearnedWords {
     }
     const shard = this.table.getShard(getShardName(prefix));
     const column = includesUnconfirmed ? 'count' : 'confirmedCount';
-    return streamRange(
+    return new RangeStream(
       shard.createWordList(column, 0),
       shard.findRange(prefix),
     );
-  }
-
-  /** Merges the shards in `range`, and loads each only when its best word is due. */
-  private streamShards(range: IndexRange): WordStream {
-    const directory = this.table.getDirectory();
-    const readNextShard = streamRange(
-      directory.createWordList('maxRankCount', 0),
-      range,
-    );
-    const streams: { head: ScoredWord; readNext: WordStream }[] = [];
-
-    function queueStream(readNext: WordStream): void {
-      const head = readNext();
-      if (head) {
-        streams.push({ head, readNext });
-        streams.sort((first, second) =>
-          compareScoredWords(first.head, second.head),
-        );
-      }
-    }
-
-    let nextShard = readNextShard();
-    return () => {
-      while (
-        nextShard &&
-        (streams.length === 0 ||
-          compareScoredWords(nextShard, streams[0].head) < 0)
-      ) {
-        const shard = this.table.getShard(nextShard.word);
-        const list = shard.createWordList('confirmedCount', 0);
-        queueStream(streamRange(list, { start: 0, end: shard.keys.length }));
-        nextShard = readNextShard();
-      }
-      const best = streams.shift();
-      if (best) {
-        queueStream(best.readNext);
-      }
-      return best?.head ?? null;
-    };
   }
 
   private findShardRange(script: Script): IndexRange {

@@ -1,17 +1,19 @@
 import type { KeyValueStore } from '../storage';
-import { Table } from './table';
+import { getMaximum, getMinimum, Table } from './table';
 
 /** `lastUsed` is in epoch seconds. */
 export type UsageColumn = 'count' | 'lastUsed';
 
-type UsageRows = Pick<Table<UsageColumn>, 'keys' | 'columns'>;
-
-const DIRECTORY_COLUMNS = ['rowCount', 'countSum', 'maxRankCount'] as const;
+const DIRECTORY_COLUMNS = [
+  'rowCount',
+  'countSum',
+  'maxRankCount',
+  'minLastUsed',
+] as const;
 type Directory = Table<(typeof DIRECTORY_COLUMNS)[number]>;
 
 /** The `lastUsed` of a row until its batch is saved. */
 const UNSAVED = 0xffffffff;
-const COUNT_RANGE = 2 ** 20;
 
 export interface TableSchema<Column extends string> {
   /** The directory's key in the store, and the beginning of each shard's key. */
@@ -19,6 +21,14 @@ export interface TableSchema<Column extends string> {
   columnNames: readonly (Column | UsageColumn)[];
   /** The column whose maximum the directory holds for each shard. */
   rankColumn: Column | UsageColumn;
+  /** Bounds the memory of decoded shards, apart from the unsaved ones. */
+  maxLoadedShardCount: number;
+}
+
+export interface Eviction {
+  keys: Set<string>;
+  /** The latest `lastUsed` among the removed rows. */
+  lastUsed: number;
 }
 
 /**
@@ -32,7 +42,7 @@ export class ShardedTable<Column extends string> {
 
   constructor(
     private readonly store: KeyValueStore,
-    private readonly schema: TableSchema<Column>,
+    readonly schema: TableSchema<Column>,
   ) {}
 
   getDirectory(): Directory {
@@ -45,6 +55,7 @@ export class ShardedTable<Column extends string> {
   getShard(shardName: string): Table<Column | UsageColumn> {
     let shard = this.shards.get(shardName);
     if (!shard) {
+      this.unloadExcessShards();
       const bytes = this.store.getBytes(this.getStoreKey(shardName));
       shard = new Table(this.schema.columnNames, bytes);
       this.shards.set(shardName, shard);
@@ -68,25 +79,23 @@ export class ShardedTable<Column extends string> {
     this.recordChange(shardName);
   }
 
-  /** Removes the rows that `shouldRemove` selects, and returns their keys. */
-  removeRows(
-    shouldRemove: (shard: UsageRows, index: number) => boolean,
-  ): string[] {
-    return [...this.getDirectory().keys].flatMap(shardName => {
-      const shard = this.getShard(shardName);
-      const indexes: number[] = [];
-      for (let index = 0; index < shard.keys.length; index++) {
-        if (shouldRemove(shard, index)) {
-          indexes.push(index);
-        }
+  removeRows(shardName: string, shouldRemove: (key: string) => boolean): void {
+    const shard = this.getShard(shardName);
+    const rowCount = shard.keys.length;
+    for (let index = rowCount - 1; index >= 0; index--) {
+      if (shouldRemove(shard.keys[index])) {
+        shard.removeRow(index);
       }
-      const keys = indexes.map(index => shard.keys[index]);
-      if (indexes.length > 0) {
-        shard.removeRows(indexes);
-        this.recordChange(shardName);
-      }
-      return keys;
-    });
+    }
+    if (shard.keys.length < rowCount) {
+      this.recordChange(shardName);
+    }
+  }
+
+  /** Returns the names of the shards that have a row not used after `lastUsed`. */
+  findShardsUsedBy(lastUsed: number): string[] {
+    const { keys, columns } = this.getDirectory();
+    return keys.filter((_, index) => columns.minLastUsed[index] <= lastUsed);
   }
 
   getRowCount(): number {
@@ -94,35 +103,36 @@ export class ShardedTable<Column extends string> {
     return directory.sumColumn('rowCount', directory.findRange(''));
   }
 
-  /** Keeps the `keptRowCount` most recently used rows, and returns the other keys. */
-  evictRows(keptRowCount: number): string[] {
-    const priorities: number[] = [];
-    for (const shardName of [...this.getDirectory().keys]) {
+  /** Removes the least recently used rows beyond `maxRowCount`. */
+  evictRows(maxRowCount: number): Eviction {
+    const directory = this.getDirectory();
+    const eviction: Eviction = { keys: new Set(), lastUsed: 0 };
+    let excessCount = this.getRowCount() - maxRowCount;
+    while (excessCount > 0) {
+      const { minLastUsed } = directory.columns;
+      const lastUsed = getMinimum(minLastUsed);
+      const shardIndex = minLastUsed.indexOf(lastUsed);
+      const shardName = directory.keys[shardIndex];
       const shard = this.getShard(shardName);
-      // A damaged shard is empty, whatever the directory says.
-      this.summarizeShard(shardName);
-      shard.keys.forEach((_, index) =>
-        priorities.push(getPriority(shard, index)),
-      );
+      const index = shard.columns.lastUsed.indexOf(lastUsed);
+      // Otherwise the shard is damaged, and its new summary corrects the count.
+      if (index >= 0) {
+        eviction.keys.add(shard.keys[index]);
+        eviction.lastUsed = lastUsed;
+        shard.removeRow(index);
+      }
+      excessCount -= directory.columns.rowCount[shardIndex] - shard.keys.length;
+      this.recordChange(shardName);
     }
-    const evictedCount = Math.max(0, priorities.length - keptRowCount);
-    const evicted = Float64Array.from(priorities)
-      .sort()
-      .subarray(0, evictedCount);
-    const cutoff = evicted[evictedCount - 1];
-    let tiedRowCount = evictedCount - evicted.indexOf(cutoff);
-    return this.removeRows((shard, index) => {
-      const priority = getPriority(shard, index);
-      return priority < cutoff || (priority === cutoff && tiedRowCount-- > 0);
-    });
+    return eviction;
   }
 
-  /** Loads every shard and marks it as unsaved, so that the store can be erased. */
-  markAllUnsaved(): void {
-    for (const shardName of this.getDirectory().keys) {
-      this.getShard(shardName);
-      this.unsavedShardNames.add(shardName);
-    }
+  /** Returns the keys in the store that hold this table. */
+  getStoreKeys(): string[] {
+    const shardKeys = this.getDirectory().keys.map(name =>
+      this.getStoreKey(name),
+    );
+    return [...shardKeys, this.schema.name];
   }
 
   /** Writes the changed shards in sorted order. After a throw, the rest stay unsaved. */
@@ -140,6 +150,7 @@ export class ShardedTable<Column extends string> {
       ) {
         lastUsed[index] = timeSeconds;
       }
+      this.summarizeShard(shardName);
       if (shard.keys.length > 0) {
         this.store.setBytes(this.getStoreKey(shardName), shard.encode());
       } else {
@@ -150,9 +161,19 @@ export class ShardedTable<Column extends string> {
     this.unsavedShardNames.clear();
   }
 
-  /** Frees the memory of all shards. Call only after `save` succeeded. */
-  unloadShards(): void {
-    this.shards.clear();
+  /** Unloads the shards that were loaded first. */
+  private unloadExcessShards(): void {
+    for (const shardName of this.shards.keys()) {
+      if (
+        this.shards.size <
+        this.schema.maxLoadedShardCount + this.unsavedShardNames.size
+      ) {
+        return;
+      }
+      if (!this.unsavedShardNames.has(shardName)) {
+        this.shards.delete(shardName);
+      }
+    }
   }
 
   private recordChange(shardName: string): void {
@@ -166,14 +187,14 @@ export class ShardedTable<Column extends string> {
     const index = directory.ensureRow(shardName);
     const range = { start: 0, end: shard.keys.length };
     if (range.end === 0) {
-      directory.removeRows([index]);
+      directory.removeRow(index);
       return;
     }
-    const ranks = shard.createWordList(this.schema.rankColumn, 0);
-    const { rowCount, countSum, maxRankCount } = directory.columns;
+    const { rowCount, countSum, maxRankCount, minLastUsed } = directory.columns;
     rowCount[index] = range.end;
     countSum[index] = shard.sumColumn('count', range);
-    maxRankCount[index] = ranks.getValue(ranks.findMaxIndex(0, range.end));
+    maxRankCount[index] = getMaximum(shard.columns[this.schema.rankColumn]);
+    minLastUsed[index] = getMinimum(shard.columns.lastUsed);
   }
 
   /** Keys in the store are ASCII. */
@@ -183,12 +204,4 @@ export class ShardedTable<Column extends string> {
       .map(character => character.charCodeAt(0).toString(16));
     return `${this.schema.name}/${codes.join('-')}`;
   }
-}
-
-/** Orders rows by `lastUsed`, and the rows of one batch by `count`. */
-function getPriority({ columns }: UsageRows, index: number): number {
-  return (
-    columns.lastUsed[index] * COUNT_RANGE +
-    Math.min(columns.count[index], COUNT_RANGE - 1)
-  );
 }

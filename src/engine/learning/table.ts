@@ -87,16 +87,12 @@ export class Table<Column extends string> {
     return index;
   }
 
-  /** `indexes` is ascending. */
-  removeRows(indexes: number[]): void {
-    for (const index of [...indexes].reverse()) {
-      this.keys.splice(index, 1);
-      for (const name of this.columnNames) {
-        this.columns[name].copyWithin(index, index + 1);
-      }
-    }
+  removeRow(index: number): void {
+    this.keys.splice(index, 1);
     for (const name of this.columnNames) {
-      this.columns[name] = this.columns[name].subarray(0, this.keys.length);
+      this.columns[name] = this.columns[name]
+        .copyWithin(index, index + 1)
+        .subarray(0, -1);
     }
   }
 
@@ -104,21 +100,21 @@ export class Table<Column extends string> {
   createWordList(column: Column, keyOffset: number): WordList {
     const values = this.columns[column];
     return {
-      findMaxIndex(start, end) {
-        let maxIndex = start;
-        let maxValue = values[start];
-        for (let index = start + 1; index < end; index++) {
-          if (values[index] > maxValue) {
-            maxIndex = index;
-            maxValue = values[index];
-          }
-        }
-        return maxIndex;
-      },
+      findMaxIndex: (start, end) =>
+        values.indexOf(getMaximum(values.subarray(start, end)), start),
       getValue: index => values[index],
       getWord: index => this.keys[index].slice(keyOffset),
     };
   }
+}
+
+/** Without a JIT compiler, one native call is ten times faster than a loop. */
+export function getMaximum(values: Uint32Array): number {
+  return Reflect.apply(Math.max, null, values);
+}
+
+export function getMinimum(values: Uint32Array): number {
+  return Reflect.apply(Math.min, null, values);
 }
 
 function getColumnOffset(columnIndex: number, rowCount: number): number {

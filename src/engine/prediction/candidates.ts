@@ -5,7 +5,7 @@ import { CANDIDATE_COUNT, type KeyNeighbours } from './types';
 import { compareScoredWords, type ScoredWord } from './wordStream';
 
 /** Exact completions have run short when fewer than three reach this score. */
-const MIN_LIKELY_SCORE = 0.0001;
+const MIN_LIKELY_SCORE = 0.00003;
 
 /** Returns the best distinct words of `words`, best first. */
 function selectBestWords(words: ScoredWord[]): ScoredWord[] {
@@ -59,7 +59,9 @@ export function findCandidates(
   keyNeighbours: KeyNeighbours,
 ): string[] {
   const { vocabulary } = ranker;
-  let best = ranker.rankCompletions(prefix);
+  // The space bar enters a complete word in one tap too, so it gives up its position.
+  const skippedWord = vocabulary.getCaseMask(prefix) === 0 ? prefix : '';
+  let best = ranker.rankCompletions(prefix, 0, skippedWord);
   if (prefix !== '' && getScoreToBeat(best) < MIN_LIKELY_SCORE) {
     best = selectBestWords([
       ...best,
@@ -74,5 +76,9 @@ export function findCandidates(
       best = addCompletions(best, ranker, correction.prefix, correction.weight);
     }
   }
-  return best.map(({ word }) => word);
+  const words = best.map(({ word }) => word);
+  const hasRoom = words.length < CANDIDATE_COUNT && !words.includes(prefix);
+  return hasRoom && vocabulary.getFrequency(prefix) > 0
+    ? [prefix, ...words]
+    : words;
 }

@@ -1,5 +1,10 @@
 import type { Lexicon, Script } from '../../language/lexicon';
-import { MARKS } from '../../language/olChiki';
+import {
+  AHAD,
+  CHECKED_CONSONANTS,
+  PHAARKAA,
+  VOWELS,
+} from '../../language/olChiki';
 import type { KeyNeighbours } from './types';
 
 /** How likely each error is, relative to typing the word's own spelling. */
@@ -10,7 +15,11 @@ const NEIGHBOURING_KEY_WEIGHT = 0.002;
 /** A shorter prefix is one key away from too many others. */
 const MIN_NEIGHBOURING_KEY_PREFIX_LENGTH = 3;
 
-const OMITTED_MARKS: Record<Script, string> = { olchiki: MARKS, latin: "'" };
+/** The marks that may follow each letter. An apostrophe may follow any Latin letter. */
+const MARKS_BY_LETTER = new Map([
+  ...[...VOWELS].map(letter => [letter, 'ᱹᱸᱺᱻ'] as const),
+  ...[...CHECKED_CONSONANTS].map(letter => [letter, AHAD + PHAARKAA] as const),
+]);
 
 const CONFUSABLE_LETTERS: Record<string, string | undefined> = {
   ᱛ: 'ᱴ',
@@ -63,7 +72,9 @@ export function findCorrectedPrefixes(
     if (weight <= NEIGHBOURING_KEY_WEIGHT) {
       return;
     }
-    for (const mark of position > 0 ? OMITTED_MARKS[script] : '') {
+    const marks =
+      script === 'latin' ? "'" : MARKS_BY_LETTER.get(prefix.slice(-1)) ?? '';
+    for (const mark of marks) {
       const markWeight = Math.min(weight, OMITTED_MARK_WEIGHT);
       extendPrefix(
         prefix + mark + character,

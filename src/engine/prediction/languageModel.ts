@@ -9,7 +9,7 @@ import {
 } from './modelFormat';
 import { findMaximum, splitTiers } from './rangeMaximum';
 import { StringTable } from './stringTable';
-import { streamRange, type WordList, type WordStream } from './wordStream';
+import { RangeStream, type WordList, type WordStream } from './wordStream';
 
 /** The successors of one context. */
 export interface BigramRow extends IndexRange {
@@ -83,13 +83,13 @@ export class LanguageModel {
   }
 
   streamWords(prefix: string): WordStream {
-    return streamRange(this.wordList, this.words.findRange(prefix));
+    return new RangeStream(this.wordList, this.words.findRange(prefix));
   }
 
   /** Streams the suffixes that begin with `prefix` and can follow `stem`. */
   streamSuffixes(stem: string, prefix: string): WordStream {
     const range = this.suffixes.findRange(stem.slice(-1) + prefix);
-    return streamRange(this.suffixList, range);
+    return new RangeStream(this.suffixList, range);
   }
 
   /** Combines the row of `previousWord` with the row of its longest known ending. */
@@ -124,7 +124,7 @@ export class LanguageModel {
 
   streamSuccessors(row: BigramRow, prefix: string): WordStream {
     const { start, end } = this.words.findRange(prefix);
-    return streamRange(this.successorList, {
+    return new RangeStream(this.successorList, {
       start: this.findSuccessor(row, start),
       end: this.findSuccessor(row, end),
     });

@@ -10,6 +10,7 @@ import { applyTypedCase, getCaseMask } from './letterCase';
 import { isSentenceStart } from './modelFormat';
 import { Ranker } from './ranker';
 import {
+  getContextText,
   getPreviousWord,
   getUnfinishedWord,
   type WordInContext,
@@ -41,8 +42,9 @@ export function createPredictor(host: EngineHost): Predictor {
     ));
   }
 
-  /** Returns the ranker of the word that follows `text`. */
-  function getRanker(text: string, script: Script): Ranker {
+  /** Returns the ranker of the word that follows `textBefore`. */
+  function getRanker(textBefore: string, script: Script): Ranker {
+    const text = getContextText(textBefore);
     const vocabulary = getVocabulary(script);
     if (
       lastRanker?.text !== text ||

@@ -25,10 +25,19 @@ interface Term {
   streamWords(prefix: string): WordStream;
 }
 
+interface Cursor {
+  term: Term;
+  stream: WordStream;
+  /** The score that one unit of the stream's value adds. */
+  unitScore: number;
+  readCount: number;
+}
+
 /** Scores and ranks the words after one previous word. Learning invalidates it. */
 export class Ranker {
   private readonly terms: Term[];
   private readonly totals: ScoreTotals;
+  private readonly scores = new Map<string, number>();
 
   constructor(
     readonly vocabulary: Vocabulary,
@@ -83,65 +92,89 @@ export class Ranker {
   }
 
   getScore(word: string): number {
-    const wordIndex = this.vocabulary.model.findWord(word);
-    return this.combineValues(
-      this.terms.map(term => term.getValue(word, wordIndex)),
-    );
+    let score = this.scores.get(word);
+    if (score === undefined) {
+      const wordIndex = this.vocabulary.model.findWord(word);
+      let bigramCount = 0;
+      let frequency = 0;
+      for (const term of this.terms) {
+        const value = term.getValue(word, wordIndex);
+        bigramCount += term.bigramWeight * value;
+        frequency += term.frequencyWeight * value;
+      }
+      score = computeScore(bigramCount, frequency, this.totals);
+      this.scores.set(word, score);
+    }
+    return score;
   }
 
   /**
    * Returns the best words that begin with `prefix`, by Fagin's threshold
    * algorithm: each term streams its words in descending order, so no unseen
    * word can score more than the streams' current values together. Words that
-   * score less than `minScore` are left out.
+   * score less than `minScore` are left out, and so is `skippedWord`.
    */
-  rankCompletions(prefix: string, minScore: number = 0): ScoredWord[] {
-    const streams = this.terms.map(term => term.streamWords(prefix));
-    const heads = streams.map(readNext => readNext());
-    const seenWords = new Set<string>();
+  rankCompletions(
+    prefix: string,
+    minScore: number = 0,
+    skippedWord: string = '',
+  ): ScoredWord[] {
+    const cursors: Cursor[] = [];
+    for (const term of this.terms) {
+      const stream = term.streamWords(prefix);
+      if (stream.value > 0) {
+        const unitScore = computeScore(
+          term.bigramWeight,
+          term.frequencyWeight,
+          this.totals,
+        );
+        cursors.push({ term, stream, unitScore, readCount: 0 });
+      }
+    }
+    const seenWords = new Set([skippedWord]);
     const best: ScoredWord[] = [];
 
-    while (this.canImprove(best, heads, minScore)) {
-      heads.forEach((head, index) => {
-        if (!head) {
-          return;
-        }
-        heads[index] = streams[index]();
-        if (seenWords.has(head.word)) {
-          return;
-        }
-        seenWords.add(head.word);
-        const scored = { word: head.word, value: this.getScore(head.word) };
-        if (
-          scored.value >= minScore &&
-          isAmongBest(scored, best) &&
-          this.canOffer(head.word, prefix)
-        ) {
-          best.push(scored);
-          best.sort(compareScoredWords).splice(CANDIDATE_COUNT);
-        }
-      });
+    while (this.canImprove(best, cursors, minScore)) {
+      const word = readNextWord(cursors);
+      if (seenWords.has(word)) {
+        continue;
+      }
+      seenWords.add(word);
+      const scored = { word, value: this.getScore(word) };
+      if (
+        scored.value >= minScore &&
+        isAmongBest(scored, best) &&
+        this.canOffer(word, prefix)
+      ) {
+        best.push(scored);
+        best.sort(compareScoredWords).splice(CANDIDATE_COUNT);
+      }
     }
     return best;
   }
 
+  /** Returns whether an unread word could enter `best`. */
   private canImprove(
     best: ScoredWord[],
-    heads: (ScoredWord | null)[],
+    cursors: Cursor[],
     minScore: number,
   ): boolean {
-    // A word that reaches the bound equals every head in value, so it is
-    // alphabetically at or after each of them.
-    let lastWord = '';
-    for (const head of heads) {
-      lastWord = head && head.word > lastWord ? head.word : lastWord;
+    let bigramCount = 0;
+    let frequency = 0;
+    for (const { term, stream } of cursors) {
+      bigramCount += term.bigramWeight * stream.value;
+      frequency += term.frequencyWeight * stream.value;
     }
-    const bound = this.combineValues(heads.map(head => head?.value ?? 0));
-    return (
-      bound > 0 &&
-      bound >= minScore &&
-      isAmongBest({ word: lastWord, value: bound }, best)
-    );
+    const bound = computeScore(bigramCount, frequency, this.totals);
+    const last: ScoredWord | undefined = best[CANDIDATE_COUNT - 1];
+    if (bound === last?.value) {
+      // A word that reaches the bound has each stream's current value, so it is
+      // alphabetically at or after each stream's current word.
+      return cursors.every(
+        ({ stream }) => stream.value === 0 || stream.getWord() < last.word,
+      );
+    }
+    return bound >= minScore && bound > (last?.value ?? 0);
   }
 
   private canOffer(word: string, prefix: string): boolean {
@@ -155,17 +188,27 @@ export class Ranker {
             vocabulary.learned.words.isConfirmed(word))))
     );
   }
+}
 
-  /** `values` has one value for each term. */
-  private combineValues(values: number[]): number {
-    let bigramCount = 0;
-    let frequency = 0;
-    for (let index = 0; index < values.length; index++) {
-      bigramCount += this.terms[index].bigramWeight * values[index];
-      frequency += this.terms[index].frequencyWeight * values[index];
+/**
+ * Reads from the stream that adds most to the bound. Its priority falls with
+ * each read, so that a run of equal values cannot starve the other streams.
+ */
+function readNextWord(cursors: Cursor[]): string {
+  let next = cursors[0];
+  let maxPriority = 0;
+  for (const cursor of cursors) {
+    const priority =
+      (cursor.unitScore * cursor.stream.value) / (1 + cursor.readCount) ** 2;
+    if (priority > maxPriority) {
+      maxPriority = priority;
+      next = cursor;
     }
-    return computeScore(bigramCount, frequency, this.totals);
   }
+  const word = next.stream.getWord();
+  next.stream.advance();
+  next.readCount++;
+  return word;
 }
 
 function isAmongBest(scored: ScoredWord, best: ScoredWord[]): boolean {

@@ -3,9 +3,9 @@ const UNIGRAM_WEIGHT = 0.4;
 
 /** Added to a word's frequency for each use, up to `MAX_LEARNED_COUNT` uses. */
 export const LEARNED_WORD_WEIGHT = 5;
-export const MAX_LEARNED_COUNT = 1000;
+export const MAX_LEARNED_COUNT = 20;
 /** Added to a bigram's count for each use. */
-export const LEARNED_BIGRAM_WEIGHT = 10;
+export const LEARNED_BIGRAM_WEIGHT = 6;
 
 export interface ScoreTotals {
   /** The sum of the previous word's bigram counts; null without a previous word. */

@@ -1,11 +1,15 @@
 import type { IndexRange } from './indexRange';
 
-const MAX_CACHED_RANGE_COUNT = 4096;
+const MAX_CACHE_SIZE = 2048;
+/** `findIndex` searches the cached range of a prefix of this length. */
+const INDEXED_PREFIX_LENGTH = 2;
 
 /** Sorted strings of one byte a character, searched in place. */
 export class StringTable {
   /** Successive key presses and spelling variants share most of their prefixes. */
   private readonly rangesByPrefix = new Map<string, IndexRange>();
+  /** Ranking looks the same few words up many times. */
+  private readonly indexesByString = new Map<string, number>();
 
   constructor(
     private readonly offsets: Uint32Array,
@@ -20,14 +24,17 @@ export class StringTable {
     for (let offset = this.offsets[index]; offset < end; offset++) {
       codes.push(characters[offset] + characterBase);
     }
-    return String.fromCharCode.apply(null, codes);
+    const text = String.fromCharCode.apply(null, codes);
+    cacheValue(this.indexesByString, text, index);
+    return text;
   }
 
   /** Returns the index of `text`, or -1. */
   findIndex(text: string): number {
-    const { start, end } = this.findRange(text);
-    const length = this.offsets[start + 1] - this.offsets[start];
-    return start < end && length === text.length ? start : -1;
+    return (
+      this.indexesByString.get(text) ??
+      cacheValue(this.indexesByString, text, this.searchIndex(text))
+    );
   }
 
   /** Returns the range of the strings that begin with `prefix`. */
@@ -35,20 +42,47 @@ export class StringTable {
     if (prefix === '') {
       return { start: 0, end: Math.max(0, this.offsets.length - 1) };
     }
-    let range = this.rangesByPrefix.get(prefix);
-    if (!range) {
-      range = this.narrowRange(this.findRange(prefix.slice(0, -1)), prefix);
-      if (this.rangesByPrefix.size >= MAX_CACHED_RANGE_COUNT) {
-        this.rangesByPrefix.clear();
-      }
-      this.rangesByPrefix.set(prefix, range);
-    }
-    return range;
+    return (
+      this.rangesByPrefix.get(prefix) ??
+      cacheValue(this.rangesByPrefix, prefix, this.searchRange(prefix))
+    );
   }
 
-  /** All strings in `range` begin with `prefix` without its last character. */
-  private narrowRange(range: IndexRange, prefix: string): IndexRange {
+  private searchIndex(text: string): number {
+    const { offsets, characters, characterBase } = this;
+    let { start, end } = this.findRange(text.slice(0, INDEXED_PREFIX_LENGTH));
+    while (start < end) {
+      const middle = (start + end) >>> 1;
+      const offset = offsets[middle];
+      const length = offsets[middle + 1] - offset;
+      const sharedLength = Math.min(length, text.length);
+      let difference = 0;
+      for (
+        let position = INDEXED_PREFIX_LENGTH;
+        position < sharedLength && difference === 0;
+        position++
+      ) {
+        difference =
+          characters[offset + position] +
+          characterBase -
+          text.charCodeAt(position);
+      }
+      difference ||= length - text.length;
+      if (difference === 0) {
+        return middle;
+      } else if (difference < 0) {
+        start = middle + 1;
+      } else {
+        end = middle;
+      }
+    }
+    return -1;
+  }
+
+  /** Narrows the range of `prefix` without its last character. */
+  private searchRange(prefix: string): IndexRange {
     const position = prefix.length - 1;
+    const range = this.findRange(prefix.slice(0, position));
     const code = prefix.charCodeAt(position);
     const byte = code < this.characterBase ? code : code - this.characterBase;
     const start = this.findFirstIndex(range.start, range.end, position, byte);
@@ -75,4 +109,16 @@ export class StringTable {
     }
     return start;
   }
+}
+
+function cacheValue<Value>(
+  cache: Map<string, Value>,
+  key: string,
+  value: Value,
+): Value {
+  if (cache.size >= MAX_CACHE_SIZE) {
+    cache.clear();
+  }
+  cache.set(key, value);
+  return value;
 }

@@ -9,8 +9,8 @@ export const MAX_SUFFIX_LENGTH = 8;
 const SUFFIXED_WORD_WEIGHT = 0.1;
 
 /**
- * Returns unknown words that begin with `prefix` and consist of a known stem
- * and a productive suffix, with estimated scores of at least `minScore`.
+ * Returns words that begin with `prefix` and consist of a known stem
+ * and a productive suffix, with estimated scores above `minScore`.
  */
 export function findSuffixedWords(
   prefix: string,
@@ -29,20 +29,17 @@ export function findSuffixedWords(
       continue;
     }
     const weight = SUFFIXED_WORD_WEIGHT * ranker.getScore(stem);
-    const readNext = vocabulary.model.streamSuffixes(
+    const suffixes = vocabulary.model.streamSuffixes(
       stem,
       prefix.slice(length),
     );
     const maxWordCount = words.length + CANDIDATE_COUNT;
-    while (words.length < maxWordCount) {
-      const suffix = readNext();
-      if (!suffix || weight * suffix.value < minScore) {
-        break;
-      }
-      const word = stem + suffix.word;
+    while (words.length < maxWordCount && weight * suffixes.value > minScore) {
+      const word = stem + suffixes.getWord();
       if (word !== prefix && !vocabulary.isExcluded(word)) {
-        words.push({ word, value: weight * suffix.value });
+        words.push({ word, value: weight * suffixes.value });
       }
+      suffixes.advance();
     }
   }
   return words;

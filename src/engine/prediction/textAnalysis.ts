@@ -79,9 +79,14 @@ export function getUnfinishedWord(
   return { typedText: '', prefix: '' };
 }
 
-function tokenizeEnd(text: string, frequencies: WordFrequencies): Token[] {
-  const runs = text.split(' ').filter(run => run !== '');
-  return tokenize(runs.slice(-CONTEXT_RUN_COUNT).join(' '), frequencies);
+/** Returns the end of `text` that decides the previous word of a word after it. */
+export function getContextText(text: string): string {
+  const runs = text.split(' ');
+  let start = runs.length;
+  for (let runCount = 0; start > 0 && runCount < CONTEXT_RUN_COUNT; ) {
+    runCount += Number(runs[--start] !== '');
+  }
+  return runs.slice(start).join(' ');
 }
 
 /**
@@ -106,13 +111,13 @@ export function findPreviousWord(
     : null;
 }
 
-/** Returns the context of a word that follows `text`; see `findPreviousWord`. */
+/** Returns the context of a word that follows `contextText`; see `findPreviousWord`. */
 export function getPreviousWord(
-  text: string,
+  contextText: string,
   script: Script,
   frequencies: WordFrequencies,
 ): string | null {
-  const tokens = tokenizeEnd(text, frequencies);
+  const tokens = tokenize(contextText, frequencies);
   return findPreviousWord(tokens, tokens.length, script);
 }
 
@@ -123,7 +128,10 @@ export function getLastWords(
   frequencies: WordFrequencies,
 ): WordInContext[] {
   const start = text.length - length;
-  const earlierTokens = tokenizeEnd(text.slice(0, start), frequencies);
+  const earlierTokens = tokenize(
+    getContextText(text.slice(0, start)),
+    frequencies,
+  );
   const tokens = [
     ...earlierTokens,
     ...tokenize(text.slice(start), frequencies),

@@ -6,8 +6,13 @@ export interface ScoredWord {
   value: number;
 }
 
-/** Returns the next word in the order of `compareScoredWords`, or null at the end. */
-export type WordStream = () => ScoredWord | null;
+/** A cursor over words in the order of `compareScoredWords`. */
+export interface WordStream {
+  /** The current word's value, or 0 after the last word. */
+  readonly value: number;
+  getWord(): string;
+  advance(): void;
+}
 
 /** Words in alphabetical order, with values that can be searched by range. */
 export interface WordList {
@@ -30,40 +35,53 @@ export function compareScoredWords(
   return second.value - first.value || (first.word < second.word ? -1 : 1);
 }
 
-/** Streams the words of `range` that have a positive value. */
-export function streamRange(list: WordList, range: IndexRange): WordStream {
-  // In index order, so that the first of equal values is the first alphabetically.
-  const ranges: SearchedRange[] = [];
+/** Streams the words of a range that have a positive value. */
+export class RangeStream implements WordStream {
+  value = 0;
+  /** The unread words, in index order: the first of equal values is first alphabetically. */
+  private readonly ranges: SearchedRange[] = [];
+  private bestPosition = 0;
 
-  function insertRange(position: number, start: number, end: number): void {
+  constructor(private readonly list: WordList, { start, end }: IndexRange) {
+    this.insertRange(start, end);
+    this.selectBestRange();
+  }
+
+  getWord(): string {
+    return this.list.getWord(this.ranges[this.bestPosition].maxIndex);
+  }
+
+  advance(): void {
+    const { start, end, maxIndex } = this.ranges.splice(
+      this.bestPosition,
+      1,
+    )[0];
+    this.insertRange(maxIndex + 1, end);
+    this.insertRange(start, maxIndex);
+    this.selectBestRange();
+  }
+
+  private insertRange(start: number, end: number): void {
     if (start < end) {
-      const maxIndex = list.findMaxIndex(start, end);
-      const maxValue = list.getValue(maxIndex);
-      if (maxValue > 0) {
-        ranges.splice(position, 0, { start, end, maxIndex, maxValue });
-      }
+      const maxIndex = this.list.findMaxIndex(start, end);
+      const maxValue = this.list.getValue(maxIndex);
+      this.ranges.splice(this.bestPosition, 0, {
+        start,
+        end,
+        maxIndex,
+        maxValue,
+      });
     }
   }
 
-  insertRange(0, range.start, range.end);
-  let bestPosition = -1;
-  return () => {
-    // The last word's range is split only now: most streams are read once or twice.
-    if (bestPosition >= 0) {
-      const { start, end, maxIndex } = ranges.splice(bestPosition, 1)[0];
-      insertRange(bestPosition, maxIndex + 1, end);
-      insertRange(bestPosition, start, maxIndex);
-    }
-    bestPosition = ranges.length > 0 ? 0 : -1;
-    for (let position = 1; position < ranges.length; position++) {
-      if (ranges[position].maxValue > ranges[bestPosition].maxValue) {
-        bestPosition = position;
+  private selectBestRange(): void {
+    const { ranges } = this;
+    this.value = 0;
+    for (let position = 0; position < ranges.length; position++) {
+      if (ranges[position].maxValue > this.value) {
+        this.value = ranges[position].maxValue;
+        this.bestPosition = position;
       }
     }
-    if (bestPosition < 0) {
-      return null;
-    }
-    const { maxIndex, maxValue } = ranges[bestPosition];
-    return { word: list.getWord(maxIndex), value: maxValue };
-  };
+  }
 }
