@@ -7,6 +7,7 @@ import { getBaseForms } from '../../src/services/dictionary/englishForms';
 import { getEnglishKey } from '../../src/services/dictionary/searchKeys';
 import type { Correction } from './corrections';
 import type { WeightedTerm } from './dictionaryTable';
+import { getEnglishFrequency } from './englishWords';
 import { isVerbTerm } from './parseGloss';
 import type { SourceRow } from './readSources';
 
@@ -23,6 +24,8 @@ const SOURCE_WEIGHTS: Record<SourceRow['sourceId'], number> = {
 const BARE_VERB_SOURCE_IDS: SourceId[] = ['hembram', 'cldr', 'gatitos'];
 /** Each later term of a gloss weighs this much of the one before it. */
 const POSITION_DECAY = 0.85;
+/** Uses in a million English words. */
+const MIN_EVERYDAY_FREQUENCY = 10;
 const MAX_SENSE_COUNT = 6;
 const MAX_TERM_COUNT = 4;
 
@@ -147,7 +150,8 @@ function isUnseconded(term: Term): boolean {
 
 /**
  * GATITOS translates English words out of context. Where better sources define
- * the word, its unseconded term stays only if nothing else translates that term.
+ * the word, its unseconded term stays only if it is an everyday word
+ * that nothing else translates.
  */
 function selectTerms(
   terms: Term[],
@@ -162,7 +166,8 @@ function selectTerms(
     return (
       isEstablished &&
       isUnseconded(term) &&
-      [key, ...getBaseForms(key)].some(form => translatedKeys.has(form))
+      (getEnglishFrequency(key) < MIN_EVERYDAY_FREQUENCY ||
+        [key, ...getBaseForms(key)].some(form => translatedKeys.has(form)))
     );
   }
   function isRemoved(term: Term): boolean {

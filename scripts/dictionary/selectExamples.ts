@@ -11,6 +11,10 @@ import type { TableEntry } from './dictionaryTable';
 const ENCLITIC_POS = ['postposition', 'particle', 'suffix', 'conjunction'];
 /** A term of this weight has a modern source, or two sources. */
 const MIN_RELIABLE_WEIGHT = 3;
+/** A term of this weight has two modern sources, or a correction. */
+const MIN_AGREED_WEIGHT = 6;
+/** A second sense with this share of the first one's weight may be the one meant. */
+const AMBIGUITY_RATIO = 0.8;
 const MAX_GLOSS_LENGTH = 30;
 const MIN_RARE_STEM_LENGTH = 4;
 const PREPOSED_WORD = /^(ᱵᱟ(ᱝ|ᱹᱧ|ᱢ|ᱭ|ᱠᱚ)|ᱟᱞᱚᱢ|ᱟᱹᱰᱤ|ᱢᱤᱫ(ᱴᱟᱹ?ᱝ)?|ᱫᱚ)$/;
@@ -18,12 +22,13 @@ const FINITE_VERB = /(ᱼᱟ|ᱠᱟᱱᱟ|ᱮᱱᱟ|ᱮᱫᱟ|ᱟᱠᱟᱫᱟ|�
 
 /** Scores are natural logarithms, added to the phrase's frequency and cohesion. */
 const COHESION_EXPONENT = 0.35;
-const THREE_WORD_BONUS = 1;
+const THREE_WORD_BONUS = 0.5;
 const CONTENT_WORD_BONUS = 2.5;
 const FRAGMENT_PENALTY = 8;
 const VARIANT_PENALTY = 20;
 const INFLECTION_PENALTY = 1.5;
-const UNRELIABLE_GLOSS_PENALTY = 4;
+const UNRELIABLE_GLOSS_PENALTY = 5;
+const DOUBTFUL_GLOSS_PENALTY = 1.2;
 
 interface PhraseWord extends GlossedWord {
   entry: TableEntry;
@@ -66,6 +71,19 @@ function getCohesion(words: PhraseWord[], corpus: CorpusStatistics): number {
   );
 }
 
+/** A word is glossed with its first sense, so it suits an example if that sense is certain. */
+function getGlossPenalty({ entry, gloss }: PhraseWord): number {
+  if (!isReliable(entry) || gloss.length > MAX_GLOSS_LENGTH) {
+    return UNRELIABLE_GLOSS_PENALTY;
+  }
+  const [weight, secondWeight = 0] = entry.senses.map(sense => sense[0].weight);
+  const doubts = [
+    weight < MIN_AGREED_WEIGHT,
+    secondWeight > AMBIGUITY_RATIO * weight,
+  ];
+  return DOUBTFUL_GLOSS_PENALTY * doubts.filter(Boolean).length;
+}
+
 /** Scores `words` as an example of `target`: common, cohesive, and glossed with confidence. */
 function scorePhrase(
   words: PhraseWord[],
@@ -89,10 +107,7 @@ function scorePhrase(
     (isSelfContained(words) ? 0 : FRAGMENT_PENALTY) -
     (phrase.includes(target.headword) ? 0 : VARIANT_PENALTY) -
     INFLECTION_PENALTY * inflectedWords.length -
-    UNRELIABLE_GLOSS_PENALTY *
-      otherWords.filter(
-        word => !isReliable(word.entry) || word.gloss.length > MAX_GLOSS_LENGTH,
-      ).length
+    otherWords.reduce((sum, word) => sum + getGlossPenalty(word), 0)
   );
 }
 

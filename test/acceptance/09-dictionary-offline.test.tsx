@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('offline, an English gloss lists its Ol Chiki headword, whose detail opens', async () => {
   const fetchSpy = jest.spyOn(global, 'fetch');
   await renderApp(createFakeDevice({ speech: { isOnline: false } }));

@@ -18,7 +18,7 @@ import {
 } from './stems';
 
 /** A query that is a word of both languages is read as Santali only if that word is this much more frequent. */
-const ENGLISH_PREFERENCE = 4;
+const ENGLISH_PREFERENCE = 8;
 /** An inflected English word is taken to be this much rarer than its base form. */
 const INFLECTION_DIVISOR = 4;
 /** The less likely language loses its second place when it is this much rarer. */

@@ -10,6 +10,8 @@ import {
   tapKey,
 } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 const ROW_NAME = /^[ᱚ-ᱽ ]+, /;
 
 async function openDictionary() {
