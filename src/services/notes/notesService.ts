@@ -4,11 +4,11 @@ import { isBlankText, sortByLastEdit, type Note } from './note';
 import { openNoteRepository } from './noteRepository';
 
 /** From the last keystroke to the write. */
-export const AUTOSAVE_DELAY_MS = 1000;
+const AUTOSAVE_DELAY_MS = 1000;
 /** From the first unsaved keystroke to the write, during unbroken typing. */
-export const MAX_AUTOSAVE_DELAY_MS = 5000;
-export const SAVE_RETRY_DELAY_MS = 5000;
-export const UNDO_DURATION_MS = 5000;
+const MAX_AUTOSAVE_DELAY_MS = 5000;
+const SAVE_RETRY_DELAY_MS = 5000;
+const UNDO_DURATION_MS = 5000;
 
 export type SaveStatus = 'saved' | 'pending' | 'failed';
 
