@@ -44,6 +44,9 @@ export function createSettingsService(
       if (changes.voiceLanguage) {
         writeValue(SETTINGS_STORE_KEYS.voiceLanguageChangedAtMs, getTimeMs());
       }
+      if (changes.oneHandedMode) {
+        writeValue(SETTINGS_STORE_KEYS.oneHandedModeChangedAtMs, getTimeMs());
+      }
       writeValue(SETTINGS_STORE_KEYS.settings, updatedSettings);
       settings.setValue(updatedSettings);
     },

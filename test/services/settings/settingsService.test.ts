@@ -49,6 +49,14 @@ it('records when the voice language changed', () => {
   expect(readVoiceLanguageChangeTimeMs(store)).toBe(1234);
 });
 
+it('records when the one-handed mode changed', () => {
+  const store = createMemoryStore();
+  createSettingsService(store, null, () => 1234).updateSettings({
+    oneHandedMode: 'off',
+  });
+  expect(store.getString('oneHandedModeChangedAtMs')).toBe('1234');
+});
+
 it('keeps the old value if the write fails', () => {
   const store = createMemoryStore();
   const service = createSettingsService(store, null);
