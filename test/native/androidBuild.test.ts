@@ -159,6 +159,20 @@ test('refers only to resources that exist', () => {
   ).toEqual([]);
 });
 
+test("opts the app's theme out of forced dark mode", () => {
+  const [resources] = readXml(
+    `${RESOURCE_DIRECTORY}/values/styles.xml`,
+  ).resources;
+  const appTheme = resources.style.find(style => style.name === 'AppTheme');
+
+  expect(appTheme?.item).toContainEqual(
+    expect.objectContaining({
+      name: 'android:forceDarkAllowed',
+      '#text': false,
+    }),
+  );
+});
+
 test('loads the bundled fonts', () => {
   const fontPaths = findAll(kotlin, /"(fonts\/.+)"/g).map(
     name => `assets/${name}`,
