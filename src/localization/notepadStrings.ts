@@ -57,7 +57,7 @@ export const notepadStrings = defineStrings({
     notesRecovered:
       'ᱚᱞ ᱨᱮᱭᱟᱜ ᱨᱮᱫ ᱵᱟᱹᱲᱤᱡ ᱞᱮᱱᱟ ᱾ ᱧᱟᱢ ᱮᱱ ᱚᱞ ᱠᱚ ᱨᱩᱣᱟᱹᱲ ᱦᱮᱡ ᱮᱱᱟ ᱾ ᱢᱩᱪᱟᱹᱫ ᱵᱚᱫᱚᱞ ᱠᱚ ᱧᱮᱞ ᱢᱮ ᱾',
     dismiss: 'ᱴᱷᱤᱠ',
-    saveFailed: 'ᱵᱟᱝ ᱥᱟᱧᱪᱟᱣ ᱞᱮᱱᱟ ᱾ ᱮᱯ ᱟᱞᱚᱢ ᱵᱚᱸᱫᱟ, ᱡᱟᱭᱜᱟ ᱠᱷᱟᱹᱞᱤ ᱢᱮ ᱾',
+    saveFailed: 'ᱵᱟᱝ ᱥᱟᱧᱪᱟᱣ ᱞᱮᱱᱟ ᱾ ᱮᱯ ᱡᱷᱤᱡ ᱫᱚᱦᱚ ᱠᱟᱛᱮ ᱡᱟᱭᱜᱟ ᱠᱷᱟᱹᱞᱤ ᱢᱮ ᱾',
     retry: 'ᱫᱩᱦᱲᱟᱹ',
     noteText: 'ᱟᱢᱟᱜ ᱚᱞ',
     placeholder: 'ᱱᱚᱸᱰᱮ ᱚᱞ ᱢᱮ…',
