@@ -38,6 +38,10 @@ interface Candidate {
   score: number;
 }
 
+const LETTER = '[A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ][\\u0300-\\u036f]*';
+const TYPED_WORD = new RegExp(`(?:${LETTER}['’]?-?)+$`);
+/** The hyphen of menak'-a is the phaarkaa. Any other joins two words. */
+const PHAARKAA_ENDING = /[kgcjtdpb'’]-a[eym]?$/i;
 const MAX_WORD_LENGTH = 48;
 const COST_WEIGHT = 1.5;
 /** A known word that scores less loses the first position to the spelling by rule. */
@@ -53,10 +57,7 @@ const LOAN_PENALTY = 2;
 const MIN_LOAN_LENGTH = 4;
 
 function getTypedWord(textBefore: string): string {
-  const match = /[a-z](?:['’]?-?[a-z])*['’]?$/i.exec(
-    textBefore.slice(-MAX_WORD_LENGTH),
-  );
-  return match ? match[0] : '';
+  return TYPED_WORD.exec(textBefore.slice(-MAX_WORD_LENGTH))?.[0] ?? '';
 }
 
 /** In a short word, a changed vowel makes another word: ji is not ᱡᱮ. */
@@ -190,6 +191,23 @@ export function createRomanPredictor(
     return [...new Set(words)].slice(0, CANDIDATE_COUNT);
   }
 
+  function getCompoundCandidates(context: string, typedText: string): string[] {
+    const hyphenIndex = typedText.replace(PHAARKAA_ENDING, '').lastIndexOf('-');
+    if (hyphenIndex < 0) {
+      return getCandidates(context, typedText);
+    }
+    const [firstPart] = getCompoundCandidates(
+      context,
+      typedText.slice(0, hyphenIndex),
+    );
+    const lastPart = typedText.slice(hyphenIndex + 1);
+    const endings =
+      lastPart === ''
+        ? ['']
+        : getCandidates(`${context}${firstPart} `, lastPart);
+    return endings.map(ending => `${firstPart}-${ending}`);
+  }
+
   return {
     getRomanPrediction(textBefore) {
       const typedText = getTypedWord(textBefore);
@@ -199,7 +217,7 @@ export function createRomanPredictor(
         candidates:
           typedText === ''
             ? predictor.getCompletions(context, 'olchiki', [''])
-            : getCandidates(context, typedText),
+            : getCompoundCandidates(context, typedText),
       };
     },
   };

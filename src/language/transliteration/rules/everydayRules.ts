@@ -14,11 +14,11 @@ export const VOWEL_CHANGE_COST = 2.5;
 
 const EVERYDAY_VOWELS: VowelSegments = {
   ...SCHOLARLY_VOWELS,
-  a: { ᱟ: 0, ᱟᱹ: 0.1, ᱟᱸ: 0.7, ᱟᱺ: 0.7, ᱚ: VOWEL_CHANGE_COST },
-  o: { ᱚ: 0, ᱳ: 0, ᱚᱸ: 0.7, ᱳᱸ: 0.7, ᱟ: 3.5 },
-  e: { ᱮ: 0, ᱮᱸ: 0.7, ᱮᱹ: 0.7, ᱮᱺ: 0.7, ᱤ: VOWEL_CHANGE_COST },
-  i: { ᱤ: 0, ᱤᱸ: 0.7, ᱮ: VOWEL_CHANGE_COST },
-  u: { ᱩ: 0, ᱩᱸ: 0.7 },
+  a: { ᱟ: 0, ᱟᱹ: 0.1, ᱟᱸ: 0.3, ᱟᱺ: 0.3, ᱚ: VOWEL_CHANGE_COST },
+  o: { ᱚ: 0, ᱳ: 0, ᱚᱸ: 0.3, ᱳᱸ: 0.3, ᱟ: 3.5 },
+  e: { ᱮ: 0, ᱮᱸ: 0.3, ᱮᱹ: 0.7, ᱮᱺ: 0.3, ᱤ: VOWEL_CHANGE_COST },
+  i: { ᱤ: 0, ᱤᱸ: 0.3, ᱮ: VOWEL_CHANGE_COST },
+  u: { ᱩ: 0, ᱩᱸ: 0.3 },
 };
 
 function createDigraphRules(): SpellingRule[] {
@@ -72,7 +72,7 @@ function createUnmarkedStopRules(): SpellingRule[] {
     [VOWEL, 'g', 'ae', { ᱜ: 0, ᱜᱼ: 0.2 }],
     [VOWEL, 'j', 'ae', { ᱡ: 0, ᱡᱼ: 0.5 }],
     [VOWEL, 'b', 'ae', { ᱵ: 0, ᱵᱼ: 0.5 }],
-    [VOWEL, 'd', 'ae', { ᱫ: 0, ᱰ: 0.5, ᱫᱼ: 0.5, ᱲ: 3 }],
+    [VOWEL, 'd', 'ae', { ᱫ: 0, ᱰ: 0.5, ᱫᱼ: 0.2, ᱲ: 3 }],
     [ANY, 'g', 'rl', { ᱜᱽ: 0, ᱜ: 0.2 }],
     [ANY, 'j', 'rl', { ᱡᱽ: 0, ᱡ: 0.2 }],
     [ANY, 'b', 'rl', { ᱵᱽ: 0, ᱵ: 0.2 }],
