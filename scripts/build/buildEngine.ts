@@ -15,6 +15,8 @@ export function buildEngine(outputDirectory: string): void {
     charset: 'ascii',
     // The hosts parse the bundle at each start.
     minify: true,
+    // For ES2019, each class field would become an `Object.defineProperty` call.
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
     write: false,
   });
   // esbuild leaves non-ASCII characters in regular expression literals.

@@ -1,4 +1,5 @@
 import { VERIFY_TEXT_TIMER } from './editing/textMirror';
+import { createFaultTolerantHost } from './faultTolerantHost';
 import { createFieldClassifier } from './fields/fieldClassifier';
 import { createRenderer } from './panels/renderer';
 import type {
@@ -7,15 +8,14 @@ import type {
   Environment,
   KeyboardEngine,
 } from './protocol';
-import { DEFAULT_SETTINGS, readSettings } from './settings';
 import { createCommandOutput, type CommandOutput } from './state/commandOutput';
 import { createKeyboardState, type KeyboardState } from './state/keyboardState';
 import {
   applyEnvironment,
   applyKeyGuide,
-  applySettings,
   handleExternalEdit,
   hideKeyboard,
+  loadSettings,
   showKeyboard,
 } from './state/lifecycle';
 import {
@@ -29,7 +29,11 @@ import {
   isVoiceAvailable,
   updateVoice,
 } from './typing/dictation';
-import { handleSaveTimer, SAVE_TIMER } from './typing/learning';
+import {
+  finalizeLastEdit,
+  handleSaveTimer,
+  SAVE_TIMER,
+} from './typing/learning';
 
 type EventHandler = (event: EngineEvent, timeMs: number) => void;
 
@@ -49,7 +53,11 @@ export function createKeyboardEngine(host: EngineHost): KeyboardEngine {
       if (dispatchEvent) {
         dispatchEvent(event, timeMs);
       } else if (event.type === 'environment') {
-        dispatchEvent = createEventHandler(host, event.environment, output);
+        dispatchEvent = createEventHandler(
+          createFaultTolerantHost(host),
+          event.environment,
+          output,
+        );
       }
       return output.takeCommands();
     },
@@ -69,27 +77,21 @@ function createEventHandler(
     ? host.openStore('settings')
     : null;
 
-  function reloadSettings(): void {
-    applySettings(
-      state,
-      settingsStore ? readSettings(settingsStore) : DEFAULT_SETTINGS,
-    );
-  }
-
   function handleEvent(event: EngineEvent): void {
     switch (event.type) {
       case 'environment':
         return applyEnvironment(state, event.environment);
       case 'show':
         showKeyboard(state, classifyField(event), event);
-        reloadSettings();
+        loadSettings(state, settingsStore);
         return renderer.invalidateLayers();
       case 'hide':
         return hideKeyboard(state);
       case 'settingsChange':
-        reloadSettings();
-        // The change may be "Clear learned words".
-        return state.suggestions?.predictor.startField();
+        // The change may be "Clear learned words", which must include a pending conversion.
+        finalizeLastEdit(state);
+        state.suggestions?.predictor.startField();
+        return loadSettings(state, settingsStore);
       case 'keyGuide':
         return applyKeyGuide(state, event);
       default:

@@ -49,6 +49,8 @@ export const SETTINGS_STORE_KEYS = {
   clearCounter: 'clearCounter',
   /** Epoch milliseconds of the last change to `voiceLanguage`. */
   voiceLanguageChangedAtMs: 'voiceLanguageChangedAtMs',
+  /** Epoch milliseconds of the last change to `oneHandedMode`. */
+  oneHandedModeChangedAtMs: 'oneHandedModeChangedAtMs',
 } as const;
 
 /** Reads the settings, with the default for each value that `isValid` rejects. */
@@ -68,14 +70,21 @@ function isSettingOption(name: SettingName, value: unknown): boolean {
   return options.includes(value);
 }
 
+/** Returns 0 for a missing or damaged value. */
+function readNumber(store: KeyValueStore, key: string): number {
+  return Number(store.getString(key)) || 0;
+}
+
 export function readClearCounter(store: KeyValueStore): number {
-  return Number(store.getString(SETTINGS_STORE_KEYS.clearCounter)) || 0;
+  return readNumber(store, SETTINGS_STORE_KEYS.clearCounter);
 }
 
 export function readVoiceLanguageChangeTimeMs(store: KeyValueStore): number {
-  return (
-    Number(store.getString(SETTINGS_STORE_KEYS.voiceLanguageChangedAtMs)) || 0
-  );
+  return readNumber(store, SETTINGS_STORE_KEYS.voiceLanguageChangedAtMs);
+}
+
+export function readOneHandedModeChangeTimeMs(store: KeyValueStore): number {
+  return readNumber(store, SETTINGS_STORE_KEYS.oneHandedModeChangedAtMs);
 }
 
 export function isDarkTheme(

@@ -53,7 +53,7 @@ export const voiceStrings = defineStrings({
       or: 'ᱳᱰᱤᱭᱟ',
     },
     checking: 'ᱥᱟᱯᱲᱟᱣᱜ ᱠᱟᱱᱟ…',
-    listening: 'ᱟᱸᱡᱚᱢᱮᱫᱟ…',
+    listening: 'ᱟᱸᱡᱚᱢᱮᱫ ᱠᱟᱱᱟ…',
     finishing: 'ᱚᱞᱚᱜ ᱠᱟᱱᱟ…',
     approximate: 'ᱥᱟᱱᱛᱟᱲᱤ ᱵᱟᱱᱟᱱ ᱵᱷᱩᱞ ᱫᱟᱲᱮᱭᱟᱜᱼᱟ ᱾',
     notice:

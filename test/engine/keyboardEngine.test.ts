@@ -131,7 +131,7 @@ function runOperation(driver: KeyboardDriver, step, { isIos, behaviour }) {
         .map(seed => units.slice(0, seed % (units.length + 1)).join('').length)
         .sort((first, second) => first - second);
       // A host that has not confirmed the last keys cannot be told from a late one.
-      liftFingers(driver);
+      cancelPointers(driver);
       driver.host.clock.advance(behaviour.reportDelayMs || isIos ? 1500 : 0);
       driver.setText(units.join(''), start, end);
       return driver.host.clock.advance(behaviour.reportDelayMs ?? 0);
@@ -139,7 +139,7 @@ function runOperation(driver: KeyboardDriver, step, { isIos, behaviour }) {
   }
 }
 
-function liftFingers(driver: KeyboardDriver) {
+function cancelPointers(driver: KeyboardDriver) {
   POINTER_IDS.forEach(pointerId =>
     driver.touch('cancel', { x: 0, y: 0 }, pointerId),
   );
@@ -176,7 +176,7 @@ test('random input never leaves a lone surrogate in the text or in a command', (
 
 test('random input leaves no timer running once the fingers have lifted', () => {
   assertProperty(driver => {
-    liftFingers(driver);
+    cancelPointers(driver);
     driver.host.clock.advance(120000);
     expect(driver.host.getRunningTimerIds()).toEqual([]);
   });
@@ -192,7 +192,7 @@ test('hiding stops every timer', () => {
 test("after random input, the suggestions are those of the host's text", () => {
   assertProperty((driver, _commands, { behaviour }) => {
     fc.pre(!behaviour.isTextUnreadable && driver.getSuggestions().length > 0);
-    liftFingers(driver);
+    cancelPointers(driver);
     driver.host.clock.advance(behaviour.reportDelayMs ? 2000 : 0);
     const getSuggestions = () => driver.getSuggestions().join().toLowerCase();
     const suggestions = getSuggestions();

@@ -77,24 +77,39 @@ function showPage(actions: TouchActions, page: PageName): void {
   }
 }
 
+export function isShiftActive(actions: TouchActions): boolean {
+  return actions.hasNode('shift') && actions.getNode('shift').isSelected;
+}
+
 function setShift(actions: TouchActions, isShifted: boolean): void {
-  while (actions.getNode('shift').isSelected !== isShifted) {
+  while (isShiftActive(actions) !== isShifted) {
     actions.tap('shift');
   }
 }
 
-/** `character` is one code point or one emoji. Throws if no key types it. */
-export function typeCharacter(actions: TouchActions, character: string): void {
+/**
+ * `character` is one code point or one emoji. With `keepsShift`, an active shift
+ * capitalizes it. Throws if no key types it.
+ */
+export function typeCharacter(
+  actions: TouchActions,
+  character: string,
+  keepsShift: boolean,
+): void {
   const lowerCase = character.toLowerCase();
   const keyId = `key:${lowerCase}`;
   const route = actions.hasNode(keyId) ? null : showRoute(actions, lowerCase);
-  if (convertToUpperCase(lowerCase) !== lowerCase && actions.hasNode('shift')) {
+  const hasCase = convertToUpperCase(lowerCase) !== lowerCase;
+  if (hasCase && !keepsShift && actions.hasNode('shift')) {
     setShift(actions, character !== lowerCase);
   }
   if (actions.hasNode(keyId)) {
     actions.tap(keyId);
   } else if (route) {
-    actions.longPress(`key:${route.key.text}`, `popup:${character}`);
+    const variant = isShiftActive(actions)
+      ? convertToUpperCase(character)
+      : character;
+    actions.longPress(`key:${route.key.text}`, `popup:${variant}`);
   } else {
     typeEmoji(actions, character);
   }
@@ -140,6 +155,7 @@ function typeEmoji(actions: TouchActions, text: string): void {
       } else {
         actions.longPress(nodeId, `popup:${text}`);
       }
+      showLetters(actions);
       return;
     }
   }

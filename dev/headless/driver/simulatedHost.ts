@@ -33,6 +33,8 @@ export type EventObserver = (
 
 export interface SimulatedHost {
   readonly stores: Record<KeyboardStoreName, MemoryStore>;
+  /** The engine's stores and models. A test replaces its functions to inject faults. */
+  readonly engineHost: EngineHost;
   readonly clock: VirtualClock;
   readonly field: SimulatedField;
   readonly layers: Record<LayerName, Layer>;
@@ -128,6 +130,7 @@ export function createSimulatedHost(
 
   return {
     stores,
+    engineHost,
     clock,
     field,
     layers,

@@ -89,5 +89,8 @@ export const SCENES: Scene[] = [
   createScene('landscape', JOH, LANDSCAPE),
   createScene('landscape-emoji', ['emoji'], LANDSCAPE),
   createScene('landscape-menu', [OPEN_MENU], LANDSCAPE),
+  createScene('landscape-variants', [{ hold: 'key:ᱨ' }], LANDSCAPE),
   createScene('tablet', JOH, TABLET),
+  createScene('tablet-emoji', ['emoji'], TABLET),
+  createScene('tablet-menu', ['globe', OPEN_MENU], TABLET),
 ];

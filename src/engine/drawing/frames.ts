@@ -64,6 +64,25 @@ export function getGridCell(
   );
 }
 
+/** Splits `row` into frames whose widths are proportional to `weights`. */
+export function splitRow(row: Frame, weights: number[]): Frame[] {
+  const unitWidth = row.width / sum(weights);
+  return weights.map((weight, index) => {
+    const x = row.x + sum(weights.slice(0, index)) * unitWidth;
+    return createFrame(x, row.y, weight * unitWidth, row.height);
+  });
+}
+
+/** Returns a frame of the given size with the centre of `frame`. */
+export function centerFrame(
+  frame: Frame,
+  width: number,
+  height: number,
+): Frame {
+  const { x, y } = getCenter(frame);
+  return createFrame(x - width / 2, y - height / 2, width, height);
+}
+
 export function getCenter({ x, y, width, height }: Frame): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }

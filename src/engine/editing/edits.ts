@@ -112,7 +112,7 @@ export function deleteBackward(
   const deletedText =
     unit === 'word' ? getLastWord(textBefore) : getLastTextUnit(textBefore);
   deleteSuffix(state, deletedText);
-  refillTextBefore(state);
+  prefetchTextBefore(state);
   return deletedText;
 }
 
@@ -183,7 +183,7 @@ export function stepCursor(state: KeyboardState, direction: Direction): void {
   }
 }
 
-function refillTextBefore(state: KeyboardState): void {
+function prefetchTextBefore(state: KeyboardState): void {
   const { textBefore, position, isReadable } = state.mirror.snapshot;
   const mayBeTruncated = isReadable && position !== textBefore.length;
   if (mayBeTruncated && textBefore.length < MIN_CONTEXT_LENGTH) {

@@ -24,7 +24,7 @@ const MAX_UNCONFIRMED_COUNT = 64;
 export interface TextMirror {
   readonly snapshot: TextSnapshot;
   startField(context: TextContext): void;
-  forgetText(): void;
+  clearSnapshot(): void;
   /** Records the expected result of an edit command. */
   applyEdit(changes: Partial<TextSnapshot>, timeMs: number): void;
   /** Call after a command whose effect on the text is unknown. */
@@ -130,7 +130,7 @@ export function createTextMirror(output: CommandOutput): TextMirror {
       mirror.snapshot = createSnapshot(context);
       output.cancelTimer(VERIFY_TEXT_TIMER);
     },
-    forgetText(): void {
+    clearSnapshot(): void {
       unconfirmed = [];
       mirror.snapshot = UNKNOWN_TEXT;
     },

@@ -69,9 +69,20 @@ function isLowSurrogate(codeUnit: number): boolean {
 export function isSameText(first: TextSnapshot, second: TextSnapshot): boolean {
   return (
     first.hasSelection === second.hasSelection &&
+    !extendsPastStart(first, second) &&
+    !extendsPastStart(second, first) &&
     isSameSide(first.textBefore, second.textBefore, 'endsWith') &&
     isSameSide(first.textAfter, second.textAfter, 'startsWith')
   );
+}
+
+/** Whether `other` has more text before the cursor than the whole field of `snapshot`. */
+function extendsPastStart(
+  snapshot: TextSnapshot,
+  other: TextSnapshot,
+): boolean {
+  const { length } = snapshot.textBefore;
+  return snapshot.position === length && other.textBefore.length > length;
 }
 
 function isSameSide(

@@ -1,4 +1,6 @@
 /** The units in which text is deleted and the cursor moves. */
+import { normalizeSpelling } from '../../language/spelling';
+import { isWord } from '../../language/tokenizer';
 
 // Ranges instead of `\p{Extended_Pictographic}`, which is slow to compile and
 // misses emoji that are newer than the JavaScript engine.
@@ -61,10 +63,16 @@ export function startsWithLetter(text: string): boolean {
   return LETTER.test(text.charAt(0));
 }
 
-export function getLeadingLetters(text: string): string {
-  let length = 0;
-  while (LETTER.test(text.charAt(length))) {
-    length += 1;
+/** Returns the start of `textAfter` that forms one word with `wordStart`. */
+export function getRestOfWord(wordStart: string, textAfter: string): string {
+  let rest = textAfter.split(/\s/, 1)[0];
+  while (
+    rest !== '' &&
+    !(
+      LETTER.test(rest.slice(-1)) && isWord(normalizeSpelling(wordStart + rest))
+    )
+  ) {
+    rest = rest.slice(0, -1);
   }
-  return text.slice(0, length);
+  return rest;
 }

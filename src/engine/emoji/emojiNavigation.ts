@@ -60,7 +60,7 @@ export function showEmojiCategory(
 }
 
 /** Paging continues into the adjacent category, and wraps at both ends. */
-export function turnEmojiPage(
+export function changeEmojiPage(
   state: KeyboardState,
   direction: Direction,
 ): void {

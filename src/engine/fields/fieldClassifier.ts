@@ -50,9 +50,9 @@ function isSameField(
     return false;
   }
   // All fields of a web, Compose or Flutter screen share one id, and moving
-  // between them is a restart too, so no single sign is enough there.
+  // between them is a restart too, so no single indicator is enough there.
   const hasText = Boolean(context.textBefore || context.textAfter);
   const hasSameOptions = field.imeOptions === secretField.imeOptions;
-  const signs = [isRestart, hasText, hasSameOptions].filter(Boolean);
-  return hasUniqueId(field) || signs.length >= 2;
+  const indicators = [isRestart, hasText, hasSameOptions].filter(Boolean);
+  return hasUniqueId(field) || indicators.length >= 2;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../drawing/frames';
 import {
   MAX_TEXT_AFTER_LENGTH,
   MAX_TEXT_BEFORE_LENGTH,
@@ -13,12 +14,21 @@ export interface TextBuffer {
   selectionEnd: number;
 }
 
+/** The selection may be given in either direction, as Android reports it. */
 export function createTextBuffer(
   text: string,
   selectionStart: number = text.length,
   selectionEnd: number = selectionStart,
 ): TextBuffer {
-  return { text, selectionStart, selectionEnd };
+  return {
+    text,
+    selectionStart: clamp(
+      Math.min(selectionStart, selectionEnd),
+      0,
+      text.length,
+    ),
+    selectionEnd: clamp(Math.max(selectionStart, selectionEnd), 0, text.length),
+  };
 }
 
 export function getTextContext(buffer: TextBuffer): TextContext {
@@ -111,8 +121,5 @@ function deleteBeforeSelection(buffer: TextBuffer, length: number): TextBuffer {
 }
 
 function moveCursor(buffer: TextBuffer, position: number): TextBuffer {
-  return createTextBuffer(
-    buffer.text,
-    Math.max(0, Math.min(position, buffer.text.length)),
-  );
+  return createTextBuffer(buffer.text, position);
 }

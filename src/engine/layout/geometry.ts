@@ -96,11 +96,13 @@ export function createGeometry(
 }
 
 function getFormFactor({
+  width,
   screenWidth,
   screenHeight,
 }: Environment): keyof typeof FORM_FACTORS {
   if (Math.min(screenWidth, screenHeight) >= MIN_TABLET_SIZE_DP) {
-    return 'tablet';
+    // The iPad's floating keyboard is as narrow as a phone's.
+    return width >= MIN_TABLET_SIZE_DP ? 'tablet' : 'phone';
   }
   return screenWidth > screenHeight ? 'landscapePhone' : 'phone';
 }

@@ -16,7 +16,7 @@ export type Action =
   | { type: 'showPage'; page: PageName }
   | { type: 'showEmoji' }
   | { type: 'showEmojiCategory'; categoryIndex: number }
-  | { type: 'turnEmojiPage'; direction: Direction }
+  | { type: 'changeEmojiPage'; direction: Direction }
   | { type: 'toggleLanguage' }
   | { type: 'selectLanguage'; language: InputLanguage }
   | { type: 'switchKeyboard' }

@@ -1,9 +1,10 @@
-import { createFrame, getCenter, getGridCell } from '../drawing/frames';
+import { centerFrame, getGridCell } from '../drawing/frames';
 import type { IconName } from '../drawing/icons';
 import type { Settings } from '../settings';
 import type { Appearance, Button } from './panel';
 
 const BUTTON_SIZE_DP = 38;
+const TOUCH_HEIGHT_DP = 48;
 const ICON_SIZE = 20;
 
 /** The buttons beside a one-handed keyboard; none at full width. */
@@ -22,18 +23,16 @@ export function createGutterButtons({
       : ['right', 'chevron-forward', strings.moveRight],
   ];
   return choices.map(([mode, icon, label], index) => {
-    const { x, y } = getCenter(getGridCell(gutter, index, 1, choices.length));
-    const radius = BUTTON_SIZE_DP / 2;
-    const face = createFrame(x - radius, y - radius, 2 * radius, 2 * radius);
+    const cell = getGridCell(gutter, index, 1, choices.length);
     return {
       id: `oneHanded:${mode}`,
       label,
       role: 'button',
       action: { type: 'setOneHandedMode', mode },
       // A small target, so that a touch that misses an outer key moves nothing.
-      frame: createFrame(x - radius, y - 24, 2 * radius, 48),
-      face,
-      radius,
+      frame: centerFrame(cell, BUTTON_SIZE_DP, TOUCH_HEIGHT_DP),
+      face: centerFrame(cell, BUTTON_SIZE_DP, BUTTON_SIZE_DP),
+      radius: BUTTON_SIZE_DP / 2,
       style: 'function',
       content: { type: 'icon', icon, size: ICON_SIZE },
     };

@@ -71,9 +71,16 @@ export function getLayoutMenuOptions(state: KeyboardState): PopupOption[] {
       { type: 'showPage', page },
     ),
   );
+  const oneHanded = createMenuOption(
+    'oneHanded',
+    strings.oneHanded,
+    { icon: 'hand-left-outline' },
+    { type: 'setOneHandedMode', mode: 'right' },
+  );
+  const isInApp = state.environment.platform === 'app';
   return [
     ...languageOptions,
-    ...(state.environment.platform === 'app' ? [] : [otherKeyboards]),
+    ...(isInApp ? [] : [otherKeyboards]),
     ...pageOptions,
     createMenuOption(
       'emoji',
@@ -81,6 +88,7 @@ export function getLayoutMenuOptions(state: KeyboardState): PopupOption[] {
       { icon: 'happy-outline' },
       { type: 'showEmoji' },
     ),
+    ...(isInApp || state.oneHandedMode !== 'off' ? [] : [oneHanded]),
   ];
 }
 

@@ -105,10 +105,16 @@ export function createVariantPopup(
     const column = isReversed ? options.length - 1 - index : index;
     return createOptionButton(option, getGridCell(row, column, options.length));
   });
+  const { palette } = appearance;
+  // Parts of candidates beside the card would look like more options.
+  const stripCover =
+    card.y < strip.height / 2
+      ? [drawRectangle(strip, 0, palette.background)]
+      : [];
   return {
     panel: createPopupPanel(
       buttons,
-      drawCard(card, appearance.palette),
+      [...stripCover, ...drawCard(card, palette)],
       appearance,
     ),
     defaultButton: buttons[0],

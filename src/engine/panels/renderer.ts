@@ -1,7 +1,7 @@
 import { createEmojiPanel, createEmojiStrip } from '../emoji/emojiPanel';
 import type { LayerName } from '../protocol';
 import { getLayoutOptions, type KeyboardState } from '../state/keyboardState';
-import { canSuggest, getCandidates } from '../typing/candidates';
+import { getCandidates } from '../typing/candidates';
 import { isVoiceAvailable } from '../typing/dictation';
 import { createKeysPanel, type KeyOptions } from './keyButtons';
 import { createOverlayPanel } from './overlayPanel';
@@ -50,7 +50,10 @@ export function createRenderer(state: KeyboardState): Renderer {
   function getKeysPanel(): Panel {
     const { emojiView, appearance, voice } = state;
     if (voice?.isOpen()) {
-      return (state.voicePanel ??= voice.createPanel(appearance));
+      return (state.voicePanel ??= voice.createPanel(
+        appearance,
+        state.environment.needsNextKeyboardKey,
+      ));
     }
     const options = getKeyOptions(state);
     if (!emojiView) {
@@ -165,7 +168,6 @@ function getStripOptions(state: KeyboardState): StripOptions {
   const { field } = state;
   return {
     candidates: getCandidates(state),
-    canRemoveCandidates: canSuggest(state),
     hasEmojiButton: state.page !== 'pad' && !state.guide,
     hasMicrophoneButton: isVoiceAvailable(state),
     isSecret: field.isSecret,

@@ -1,10 +1,7 @@
-import symbolNames from '../../../keyboards/symbolNames.json';
 import { CHARACTER_NAMES } from '../../language/characterNames';
 import { DIGITS, hasOlChiki } from '../../language/olChiki';
+import { symbolStrings } from '../../localization/symbolStrings';
 import type { Appearance } from './panel';
-
-/** Screen readers skip punctuation at some verbosity levels, so it is spelled out. */
-const SYMBOL_NAMES: Record<string, string | undefined> = symbolNames;
 
 /** Returns the name of a key's text. No screen reader knows Ol Chiki characters. */
 export function getSpokenName(text: string, appearance: Appearance): string {
@@ -16,7 +13,9 @@ export function getSpokenName(text: string, appearance: Appearance): string {
   if (text !== text.toLowerCase()) {
     return appearance.strings.capitalLetter(text);
   }
-  return SYMBOL_NAMES[text] ?? text;
+  const symbolNames: Record<string, string | undefined> =
+    symbolStrings[appearance.uiLanguage];
+  return symbolNames[text] ?? text;
 }
 
 function getOlChikiName(

@@ -1,5 +1,5 @@
 import { drawIcon, drawRectangle } from '../drawing/displayItems';
-import { createFrame, insetFrame, sum } from '../drawing/frames';
+import { insetFrame, splitRow } from '../drawing/frames';
 import type { IconName } from '../drawing/icons';
 import { scaleLabel } from '../layout/geometry';
 import { CANDIDATE_COUNT } from '../prediction/types';
@@ -16,7 +16,6 @@ import {
 /** Plain data: its JSON tells whether the strip has changed. */
 export interface StripOptions {
   candidates: string[];
-  canRemoveCandidates: boolean;
   hasEmojiButton: boolean;
   hasMicrophoneButton: boolean;
   isSecret: boolean;
@@ -51,13 +50,7 @@ export function createStripPanel(
   const candidateArea = insetFrame(strip, iconWidth, 0);
   const frames = getCandidateFrames(options.candidates, candidateArea);
   const buttons = options.candidates.map((word, index) =>
-    createCandidateButton(
-      word,
-      index,
-      frames[index],
-      options.canRemoveCandidates,
-      appearance,
-    ),
+    createCandidateButton(word, index, frames[index], appearance),
   );
   const dividers = buttons
     .slice(1)
@@ -105,18 +98,13 @@ function getCandidateFrames(candidates: string[], area: Frame): Frame[] {
   const weights = Array.from({ length: CANDIDATE_COUNT }, (_, index) =>
     Math.max(SLOT_LETTER_COUNT, candidates[index]?.length ?? 0),
   );
-  const unitWidth = area.width / sum(weights);
-  return weights.map((weight, index) => {
-    const x = area.x + sum(weights.slice(0, index)) * unitWidth;
-    return createFrame(x, area.y, weight * unitWidth, area.height);
-  });
+  return splitRow(area, weights);
 }
 
 function createCandidateButton(
   word: string,
   index: number,
   frame: Frame,
-  canRemove: boolean,
   { geometry }: Appearance,
 ): Button {
   return {
@@ -124,9 +112,7 @@ function createCandidateButton(
     label: word,
     role: 'button',
     action: { type: 'selectCandidate', word },
-    longPressAction: canRemove
-      ? { type: 'openRemovalDialog', word }
-      : undefined,
+    longPressAction: { type: 'openRemovalDialog', word },
     frame,
     face: insetFrame(frame, 3, FACE_INSET_DP),
     style: 'flat',

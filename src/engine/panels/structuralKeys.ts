@@ -48,7 +48,7 @@ export function describeStructuralKey(
   appearance: Appearance,
 ): KeyDescription {
   const { strings } = appearance;
-  const describe = (
+  const describeIconKey = (
     label: string,
     action: Action,
     icon: IconName,
@@ -57,28 +57,25 @@ export function describeStructuralKey(
 
   switch (name) {
     case 'backspace':
-      return describe(strings.backspace, { type: name }, 'backspace-outline');
+      return describeIconKey(
+        strings.backspace,
+        { type: name },
+        'backspace-outline',
+      );
     case 'previousPage':
-      return describe(
+      return describeIconKey(
         strings.previousPage,
-        { type: 'turnEmojiPage', direction: -1 },
+        { type: 'changeEmojiPage', direction: -1 },
         'chevron-back',
       );
     case 'nextPage':
-      return describe(
+      return describeIconKey(
         strings.nextPage,
-        { type: 'turnEmojiPage', direction: 1 },
+        { type: 'changeEmojiPage', direction: 1 },
         'chevron-forward',
       );
     case 'nextKeyboard':
-      return {
-        ...describe(
-          strings.nextKeyboard,
-          { type: 'switchKeyboard' },
-          'globe-outline',
-        ),
-        role: 'nextKeyboard',
-      };
+      return describeNextKeyboardKey(appearance);
     case 'globe':
       return describeGlobe(options, appearance);
     case 'shift':
@@ -108,6 +105,20 @@ function createIcon(icon: IconName, { geometry }: Appearance): ButtonContent {
 function createCaption(text: string, { geometry }: Appearance): ButtonContent {
   const size = scaleLabel(CAPTION_SIZE, geometry);
   return { type: 'text', text, size, isBold: true };
+}
+
+export function describeNextKeyboardKey(
+  appearance: Appearance,
+): KeyDescription {
+  return {
+    ...createDescription(
+      'nextKeyboard',
+      appearance.strings.nextKeyboard,
+      { type: 'switchKeyboard' },
+      createIcon('globe-outline', appearance),
+    ),
+    role: 'nextKeyboard',
+  };
 }
 
 function describeGlobe(

@@ -26,6 +26,7 @@ type LastEdit =
   | { type: 'candidate' }
   | { type: 'undoneConversion' }
   | { type: 'space'; timeMs: number }
+  | { type: 'sentenceEnd'; text: string }
   | {
       type: 'conversion';
       timeMs: number;
@@ -49,7 +50,7 @@ export interface KeyboardState {
   isVisible: boolean;
   environment: Environment;
   settings: Settings;
-  /** The setting, or the gutter buttons' override until the keyboard hides. */
+  /** The later of the setting and the choice made on the keyboard. */
   oneHandedMode: Settings['oneHandedMode'];
   appearance: Appearance;
   field: FieldProfile;

@@ -5,11 +5,12 @@ import type { ShowEvent } from '../fields/fieldClassifier';
 import type { FieldProfile } from '../fields/fieldProfile';
 import type { KeyGuide } from '../panels/keyButtons';
 import type { Environment } from '../protocol';
-import type { Settings } from '../settings';
+import { readOneHandedModeChangeTimeMs, readSettings } from '../settings';
+import type { KeyValueStore } from '../storage';
 import { cancelTouch } from '../touch/touchHandler';
 import { updateVoice } from '../typing/dictation';
 import { openInitialLayout, selectLanguage } from '../typing/languages';
-import { leaveWord, saveChanges } from '../typing/learning';
+import { resetTypedWord, saveChanges } from '../typing/learning';
 import { updateShift } from '../typing/shift';
 import { updateAppearance, type KeyboardState } from './keyboardState';
 
@@ -51,15 +52,14 @@ export function hideKeyboard(state: KeyboardState): void {
   saveChanges(state);
   state.output.cancelAllTimers();
   state.isVisible = false;
-  state.oneHandedMode = state.settings.oneHandedMode;
   // The typed text must not stay in memory, or reach the next field.
-  state.mirror.forgetText();
+  state.mirror.clearSnapshot();
   state.suggestions?.invalidatePrediction();
 }
 
 function finishField(state: KeyboardState): void {
   cancelTouch(state);
-  leaveWord(state);
+  resetTypedWord(state);
   if (state.isVisible) {
     state.suggestions?.predictor.finishField();
   }
@@ -67,15 +67,25 @@ function finishField(state: KeyboardState): void {
 
 /** The host app, or the user's finger in the field, changed the text or the selection. */
 export function handleExternalEdit(state: KeyboardState): void {
-  leaveWord(state);
+  resetTypedWord(state);
   updateShift(state);
 }
 
-export function applySettings(state: KeyboardState, settings: Settings): void {
-  if (settings.oneHandedMode !== state.settings.oneHandedMode) {
-    state.oneHandedMode = settings.oneHandedMode;
+/** `store` is null before the first unlock, which leaves the defaults. */
+export function loadSettings(
+  state: KeyboardState,
+  store: KeyValueStore | null,
+): void {
+  if (!store) {
+    return;
   }
-  state.settings = settings;
+  const { oneHandedMode, oneHandedModeChangedAtMs } = state.preferences.values;
+  state.settings = readSettings(store);
+  state.oneHandedMode =
+    oneHandedMode &&
+    oneHandedModeChangedAtMs > readOneHandedModeChangeTimeMs(store)
+      ? oneHandedMode
+      : state.settings.oneHandedMode;
   state.suggestions?.invalidatePrediction();
   refreshAppearance(state);
 }
@@ -85,6 +95,7 @@ export function applyEnvironment(
   environment: Environment,
 ): void {
   state.environment = environment;
+  state.voicePanel = null;
   refreshAppearance(state);
 }
 

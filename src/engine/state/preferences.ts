@@ -1,4 +1,8 @@
-import { SETTING_OPTIONS, type VoiceLanguage } from '../settings';
+import {
+  SETTING_OPTIONS,
+  type Settings,
+  type VoiceLanguage,
+} from '../settings';
 import {
   FORMAT_VERSION_KEY,
   readJson,
@@ -17,6 +21,9 @@ interface Preferences {
   recentEmoji: string[];
   /** 0 is the default yellow; 1 to 5 are the Fitzpatrick modifiers. */
   skinTone: number;
+  /** The last choice made on the keyboard; null if there was none. */
+  oneHandedMode: Settings['oneHandedMode'] | null;
+  oneHandedModeChangedAtMs: number;
   /** The voice panel's last choice; null if there was none. */
   voiceLanguage: VoiceLanguage | null;
   voiceLanguageChangedAtMs: number;
@@ -41,6 +48,8 @@ const DEFAULT_PREFERENCES: Preferences = {
   isRomanChosen: false,
   recentEmoji: [],
   skinTone: 0,
+  oneHandedMode: null,
+  oneHandedModeChangedAtMs: 0,
   voiceLanguage: null,
   voiceLanguageChangedAtMs: 0,
   hasSeenVoiceNotice: false,
@@ -53,6 +62,8 @@ const VALIDATORS: Record<PreferenceName, (value: unknown) => boolean> = {
   recentEmoji: value =>
     Array.isArray(value) && value.every(item => typeof item === 'string'),
   skinTone: isOneOf([0, 1, 2, 3, 4, 5]),
+  oneHandedMode: isOneOf(SETTING_OPTIONS.oneHandedMode),
+  oneHandedModeChangedAtMs: Number.isFinite,
   voiceLanguage: isOneOf(SETTING_OPTIONS.voiceLanguage),
   voiceLanguageChangedAtMs: Number.isFinite,
   hasSeenVoiceNotice: isOneOf([true, false]),

@@ -6,7 +6,7 @@ import {
   insetFrame,
   type Point,
 } from '../drawing/frames';
-import { getEmojiGrid, turnEmojiPage } from '../emoji/emojiNavigation';
+import { getEmojiGrid, changeEmojiPage } from '../emoji/emojiNavigation';
 import { findButtonAt, type Button } from '../panels/panel';
 import type { Popup } from '../panels/popups';
 import type { KeyboardState } from '../state/keyboardState';
@@ -44,7 +44,7 @@ export function moveTouch(
       ) {
         touch.mode = 'finished';
         touch.button = null;
-        turnEmojiPage(state, distanceX < 0 ? 1 : -1);
+        changeEmojiPage(state, distanceX < 0 ? 1 : -1);
       } else {
         touch.button = slideToButton(state, touch, point);
       }

@@ -1,7 +1,7 @@
 import {
   showEmojiCategory,
   showEmojiPanel,
-  turnEmojiPage,
+  changeEmojiPage,
   typeEmoji,
 } from '../emoji/emojiNavigation';
 import type { Action } from '../panels/actions';
@@ -70,8 +70,8 @@ export function performAction(
     case 'showEmojiCategory':
       showEmojiCategory(state, action.categoryIndex);
       return;
-    case 'turnEmojiPage':
-      return turnEmojiPage(state, action.direction);
+    case 'changeEmojiPage':
+      return changeEmojiPage(state, action.direction);
     case 'toggleLanguage':
       toggleLanguage(state);
       return announce(state, strings.languages[state.language]);
@@ -82,6 +82,10 @@ export function performAction(
       return state.output.emit({ type: 'switchKeyboard' });
     case 'setOneHandedMode':
       state.oneHandedMode = action.mode;
+      state.preferences.update({
+        oneHandedMode: action.mode,
+        oneHandedModeChangedAtMs: state.timeMs,
+      });
       return updateAppearance(state);
     case 'openVoice':
       return updateVoice(state, voice => voice.open());

@@ -4,42 +4,33 @@ import {
   moveCursorOver,
   replaceSuffix,
 } from '../editing/edits';
-import { getLeadingLetters, startsWithLetter } from '../editing/textUnits';
+import { getRestOfWord, startsWithLetter } from '../editing/textUnits';
 import type { Prediction } from '../prediction/types';
 import type { KeyboardState } from '../state/keyboardState';
-import { learnFromText, settleLastEdit } from './learning';
+import { finalizeLastEdit, learnFromText } from './learning';
 import { convertToUpperCase, updateShift } from './shift';
+import { getWordSeparator, isClosingPunctuation } from './spacing';
 
 const NO_PREDICTION: Prediction = { typedText: '', candidates: [] };
-/** No space precedes these. ᱾ is not among them: it is written after a space. */
-const CLOSING_PUNCTUATION = new Set(".,?!:;)]}…”’'");
 
-export function canSuggest({ field, settings }: KeyboardState): boolean {
-  return field.allowsSuggestions && settings.prediction;
-}
-
+/** It ignores the field and the prediction setting, since Roman typing always converts. */
 export function getPrediction(state: KeyboardState): Prediction {
   const { suggestions, language, settings } = state;
   const { textBefore, hasSelection } = state.mirror.snapshot;
-  const isSuggesting = canSuggest(state);
-  if (!suggestions || hasSelection || !(isSuggesting || language === 'roman')) {
-    return NO_PREDICTION;
-  }
-  const prediction = suggestions.getPrediction(
-    textBefore,
-    language,
-    settings.olChikiArrangement,
-  );
-  if (isSuggesting) {
-    return prediction;
-  }
-  // Roman typing converts with prediction off, so its one conversion still shows.
-  const { typedText, candidates } = prediction;
-  return { typedText, candidates: typedText ? candidates.slice(0, 1) : [] };
+  return suggestions && !hasSelection
+    ? suggestions.getPrediction(
+        textBefore,
+        language,
+        settings.olChikiArrangement,
+      )
+    : NO_PREDICTION;
 }
 
 /** Returns the candidates as the strip shows them, following the shift key. */
 export function getCandidates(state: KeyboardState): string[] {
+  if (!state.field.allowsSuggestions || !state.settings.prediction) {
+    return [];
+  }
   const { typedText, candidates } = getPrediction(state);
   if (state.language !== 'english' || state.shift === 'off') {
     return candidates;
@@ -54,17 +45,19 @@ export function getCandidates(state: KeyboardState): string[] {
 
 export function selectCandidate(state: KeyboardState, word: string): void {
   const { typedText } = getPrediction(state);
-  settleLastEdit(state);
+  finalizeLastEdit(state);
   const replacedText = typedText + skipRestOfWord(state, typedText);
-  const nextCharacter = state.mirror.snapshot.textAfter.charAt(0);
-  const isBeforePunctuation = CLOSING_PUNCTUATION.has(nextCharacter);
+  const { textBefore, textAfter } = state.mirror.snapshot;
+  const newText = typedText ? word : getWordSeparator(textBefore) + word;
+  const nextCharacter = textAfter.charAt(0);
+  const isBeforePunctuation = isClosingPunctuation(textBefore, nextCharacter);
   if (isBeforePunctuation) {
-    replaceSuffix(state, replacedText, word);
+    replaceSuffix(state, replacedText, newText);
   } else if (nextCharacter === ' ' && canMoveCursorByOffset(state)) {
-    replaceSuffix(state, replacedText, word);
+    replaceSuffix(state, replacedText, newText);
     moveCursorOver(state, ' ', 1);
   } else {
-    replaceSuffix(state, replacedText, word + ' ');
+    replaceSuffix(state, replacedText, newText + ' ');
   }
   learnFromText(state, state.mirror.snapshot.textBefore.trimEnd() + ' ');
   state.typedLetterCount = 0;
@@ -78,7 +71,7 @@ export function joinToCandidate(state: KeyboardState, text: string): void {
   if (
     state.lastEdit?.type !== 'candidate' ||
     !textBefore.endsWith(' ') ||
-    !(CLOSING_PUNCTUATION.has(text) || MARKS.includes(text))
+    !(isClosingPunctuation(textBefore, text) || MARKS.includes(text))
   ) {
     return;
   }
@@ -91,15 +84,22 @@ export function joinToCandidate(state: KeyboardState, text: string): void {
 }
 
 /**
- * With the cursor inside a word, a candidate replaces all of it. A word that
- * the user has just begun in front of another one leaves that one alone.
+ * With the cursor inside a word, a candidate replaces all of it. The text after
+ * the cursor stays if the user has just begun a word in front of it, and in
+ * Roman typing, whose candidates spell only the letters before the cursor.
  */
 function skipRestOfWord(state: KeyboardState, typedText: string): string {
-  const rest = getLeadingLetters(state.mirror.snapshot.textAfter);
   const isNewWord = state.typedLetterCount >= typedText.length;
-  if (rest === '' || isNewWord || !canMoveCursorByOffset(state)) {
+  if (
+    isNewWord ||
+    state.language === 'roman' ||
+    !canMoveCursorByOffset(state)
+  ) {
     return '';
   }
-  moveCursorOver(state, rest, 1);
+  const rest = getRestOfWord(typedText, state.mirror.snapshot.textAfter);
+  if (rest !== '') {
+    moveCursorOver(state, rest, 1);
+  }
   return rest;
 }

@@ -7,11 +7,11 @@ import type { EngineHost } from '../protocol';
 import { readVoiceLanguageChangeTimeMs } from '../settings';
 import type { KeyboardState } from '../state/keyboardState';
 import { createVoiceInput, type VoiceInput } from '../voice/voiceInput';
-import { leaveWord } from './learning';
+import { resetTypedWord } from './learning';
 import { updateShift } from './shift';
+import { getWordSeparator } from './spacing';
 
 const VOICE_FIELD_KINDS: FieldKind[] = ['text', 'email', 'url'];
-const OPEN_ENDING = /(^|[\s([{“‘])$/;
 
 export function isVoiceAvailable({ voice, field }: KeyboardState): boolean {
   return (
@@ -61,9 +61,9 @@ export function connectVoiceInput(
 /** Dictated text is separated from its neighbours, and is not learned. */
 function insertTranscript(state: KeyboardState, transcript: string): void {
   const { textBefore, textAfter } = state.mirror.snapshot;
-  const prefix = OPEN_ENDING.test(textBefore.slice(-1)) ? '' : ' ';
+  const prefix = getWordSeparator(textBefore);
   const suffix = startsWithLetter(textAfter) ? ' ' : '';
-  leaveWord(state);
+  resetTypedWord(state);
   insertText(state, prefix + transcript + suffix);
   updateShift(state);
 }

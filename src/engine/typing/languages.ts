@@ -1,7 +1,7 @@
 /** Which language a field opens in, and what the globe key does. */
 import { hasPad, type InputLanguage } from '../layout/layouts';
 import type { KeyboardState } from '../state/keyboardState';
-import { leaveWord } from './learning';
+import { resetTypedWord } from './learning';
 import { updateShift } from './shift';
 
 export function isRomanAvailable(state: KeyboardState): boolean {
@@ -38,7 +38,7 @@ export function selectLanguage(
 ): void {
   // Roman typing must not convert an English word, nor English learn a Roman one.
   if (language === 'roman' || state.language === 'roman') {
-    leaveWord(state);
+    resetTypedWord(state);
   }
   state.language = language;
   state.page = 'letters';

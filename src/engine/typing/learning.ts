@@ -23,7 +23,7 @@ export function learnFromText(state: KeyboardState, textBefore: string): void {
  * Ends the special meaning of the last edit. A Roman conversion is learned only
  * now, because until the next key a backspace could undo it.
  */
-export function settleLastEdit(state: KeyboardState): void {
+export function finalizeLastEdit(state: KeyboardState): void {
   if (state.lastEdit?.type === 'conversion') {
     learnFromText(state, state.lastEdit.textBefore);
   }
@@ -31,8 +31,8 @@ export function settleLastEdit(state: KeyboardState): void {
 }
 
 /** Call before the cursor leaves the word: it then no longer counts as typed. */
-export function leaveWord(state: KeyboardState): void {
-  settleLastEdit(state);
+export function resetTypedWord(state: KeyboardState): void {
+  finalizeLastEdit(state);
   state.typedLetterCount = 0;
 }
 
@@ -60,6 +60,5 @@ export function saveChanges(state: KeyboardState): void {
   state.preferences.save();
   if (state.suggestions?.predictor.hasUnsavedChanges()) {
     state.suggestions.predictor.save(state.timeMs);
-    state.suggestions.invalidatePrediction();
   }
 }

@@ -1,11 +1,15 @@
 /** Roman typing: a separator converts the Latin word, and backspace undoes that. */
 import { DOUBLE_MUCAAD, MUCAAD } from '../../language/olChiki';
 import { replaceSuffix } from '../editing/edits';
+import { getLastRun } from '../prediction/textAnalysis';
 import type { KeyboardState } from '../state/keyboardState';
 import { getPrediction } from './candidates';
+import { closesQuotation } from './spacing';
 
 /** These write checked consonants and the phaarkaa, so they continue a word. */
 const WORD_PUNCTUATION = ["'", '’', '-'];
+/** A mention, an email address or a link stays in Latin letters. */
+const ADDRESS = /@|^https?:|^www\./i;
 
 export function continuesRomanWord(
   state: KeyboardState,
@@ -14,7 +18,8 @@ export function continuesRomanWord(
   return (
     state.language === 'roman' &&
     state.typedLetterCount > 0 &&
-    WORD_PUNCTUATION.includes(text)
+    WORD_PUNCTUATION.includes(text) &&
+    !closesQuotation(state.mirror.snapshot.textBefore, text)
   );
 }
 
@@ -29,7 +34,8 @@ export function convertRomanWord(
   if (
     state.language !== 'roman' ||
     state.typedLetterCount === 0 ||
-    state.lastEdit?.type === 'undoneConversion'
+    state.lastEdit?.type === 'undoneConversion' ||
+    ADDRESS.test(getLastRun(state.mirror.snapshot.textBefore) + separator)
   ) {
     return false;
   }

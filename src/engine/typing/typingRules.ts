@@ -3,7 +3,6 @@ import {
   GAAHLAA_TTUDDAAG,
   MU_GAAHLAA_TTUDDAAG,
   MU_TTUDDAG,
-  MUCAAD,
 } from '../../language/olChiki';
 import {
   deleteBackward,
@@ -16,7 +15,12 @@ import { startsWithLetter } from '../editing/textUnits';
 import type { Direction } from '../panels/actions';
 import type { KeyboardState } from '../state/keyboardState';
 import { joinToCandidate } from './candidates';
-import { learnFromText, leaveWord, settleLastEdit } from './learning';
+import {
+  insertSentenceEnd,
+  isSecondSpace,
+  undoSentenceEnd,
+} from './doubleSpace';
+import { learnFromText, resetTypedWord, finalizeLastEdit } from './learning';
 import {
   continuesRomanWord,
   convertRomanWord,
@@ -24,23 +28,18 @@ import {
 } from './romanConversion';
 import { updateShift } from './shift';
 
-const DOUBLE_SPACE_TIMEOUT_MS = 1000;
-
 const COMPLEMENTARY_MARKS: Record<string, string | undefined> = {
   [MU_TTUDDAG]: GAAHLAA_TTUDDAAG,
   [GAAHLAA_TTUDDAAG]: MU_TTUDDAG,
 };
 const ENDS_WITH_DIGIT = /[0-9᱐-᱙]$/;
-/** A digit, a closing sign, or the last code unit of an emoji. */
-const SENTENCE_FINAL_SYMBOL =
-  /[0-9᱐-᱙%)\]"'”’\udc00-\udfff\ufe0f\u2600-\u27bf]/;
 
 /** Types one character, one emoji, or a letter with its mark. */
 export function typeText(state: KeyboardState, text: string): void {
   const isLetter = isWordCharacter(state, text);
   if (isLetter || !convertRomanWord(state, text)) {
     joinToCandidate(state, text);
-    settleLastEdit(state);
+    finalizeLastEdit(state);
     insertComposedText(state, text);
     recordTypedText(state, text, isLetter);
   }
@@ -97,12 +96,7 @@ export function typeSpace(state: KeyboardState): void {
     // The candidate brought its own space, which this press stands for.
     state.lastEdit = { type: 'space', timeMs };
   } else if (isSecondSpace(state)) {
-    settleLastEdit(state);
-    replaceSuffix(
-      state,
-      ' ',
-      state.language === 'english' ? '. ' : ` ${MUCAAD} `,
-    );
+    insertSentenceEnd(state);
     updateShift(state);
   } else {
     typeText(state, ' ');
@@ -118,27 +112,12 @@ export function typeSpace(state: KeyboardState): void {
   }
 }
 
-function isSecondSpace(state: KeyboardState): boolean {
-  const { lastEdit, field } = state;
-  const { textBefore } = state.mirror.snapshot;
-  const lastCharacter = textBefore.charAt(textBefore.length - 2);
-  return (
-    lastEdit !== null &&
-    'timeMs' in lastEdit &&
-    state.timeMs - lastEdit.timeMs <= DOUBLE_SPACE_TIMEOUT_MS &&
-    field.kind === 'text' &&
-    textBefore.endsWith(' ') &&
-    (startsWithLetter(lastCharacter) ||
-      SENTENCE_FINAL_SYMBOL.test(lastCharacter))
-  );
-}
-
 export function typeBackspace(
   state: KeyboardState,
   unit: 'character' | 'word',
 ): void {
-  if (!undoRomanConversion(state)) {
-    settleLastEdit(state);
+  if (!undoRomanConversion(state) && !undoSentenceEnd(state)) {
+    finalizeLastEdit(state);
     const deletedText = deleteBackward(state, unit);
     // Deleting a separator returns to a word that is already counted.
     state.typedLetterCount =
@@ -157,7 +136,7 @@ export function typeEnter(state: KeyboardState): void {
   }
   const isConverted = convertRomanWord(state, '');
   if (!isConverted) {
-    settleLastEdit(state);
+    finalizeLastEdit(state);
   }
   if (
     isConverted ||
@@ -172,7 +151,7 @@ export function typeEnter(state: KeyboardState): void {
 }
 
 export function moveCursor(state: KeyboardState, direction: Direction): void {
-  leaveWord(state);
+  resetTypedWord(state);
   stepCursor(state, direction);
   updateShift(state);
 }

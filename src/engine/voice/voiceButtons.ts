@@ -1,12 +1,13 @@
 import { voiceStrings } from '../../localization/voiceStrings';
 import {
-  createFrame,
-  getCenter,
+  centerFrame,
   getGridCell,
   insetFrame,
+  splitRow,
 } from '../drawing/frames';
 import type { IconName } from '../drawing/icons';
 import type { Appearance, Button } from '../panels/panel';
+import { describeNextKeyboardKey } from '../panels/structuralKeys';
 import type { Frame } from '../protocol';
 import { SETTING_OPTIONS, type VoiceLanguage } from '../settings';
 import type { VoiceActionName } from './voiceView';
@@ -25,29 +26,22 @@ const ROUND_BUTTON_ICONS: Partial<Record<VoiceActionName, IconName>> = {
   stop: 'stop',
 };
 
-function centerFrame(frame: Frame, width: number, height: number): Frame {
-  const { x, y } = getCenter(frame);
-  return createFrame(x - width / 2, y - height / 2, width, height);
-}
-
 export function createLanguageChips(
   row: Frame,
   selectedLanguage: VoiceLanguage,
   { uiLanguage }: Appearance,
 ): Button[] {
   const labels = voiceStrings[uiLanguage].languages;
-  const getWeight = (language: VoiceLanguage): number =>
-    labels[language].length + CHIP_PADDING_CHARACTERS;
-  const totalWeight = SETTING_OPTIONS.voiceLanguage.reduce(
-    (sum, language) => sum + getWeight(language),
-    0,
+  const languages = SETTING_OPTIONS.voiceLanguage;
+  const frames = splitRow(
+    row,
+    languages.map(
+      language => labels[language].length + CHIP_PADDING_CHARACTERS,
+    ),
   );
-  let x = row.x;
-  return SETTING_OPTIONS.voiceLanguage.map(language => {
-    const width = (row.width * getWeight(language)) / totalWeight;
-    const frame = createFrame(x, row.y, width, row.height);
+  return languages.map((language, index) => {
+    const frame = frames[index];
     const isSelected = language === selectedLanguage;
-    x += width;
     return {
       id: `voice:${language}`,
       label: labels[language],
@@ -129,34 +123,48 @@ function createTextButtons(
   });
 }
 
-/** Returns Cancel, the buttons for `names`, and backspace unless two buttons need its width. */
+/**
+ * Returns the buttons for `names` between Cancel and backspace. Two buttons take
+ * the width of backspace. The iOS next-keyboard key, which belongs at the bottom
+ * left, moves Cancel to the right; no iOS state has two buttons.
+ */
 export function createControlButtons(
   row: Frame,
   names: VoiceActionName[],
+  needsNextKeyboardKey: boolean,
   appearance: Appearance,
 ): Button[] {
   const sideWidth = BUTTON_HEIGHT_DP + BUTTON_GAP_DP;
+  const leftFrame = { ...row, width: sideWidth };
+  const rightFrame = { ...leftFrame, x: row.x + row.width - sideWidth };
   const cancelButton: Button = {
     ...describeAction('cancel', appearance),
-    ...describeSideButton({ ...row, width: sideWidth }, 'close'),
+    ...describeSideButton(
+      needsNextKeyboardKey ? rightFrame : leftFrame,
+      'close',
+    ),
   };
   if (names.length > 1) {
     const area = { ...row, x: row.x + sideWidth, width: row.width - sideWidth };
     return [cancelButton, ...createTextButtons(names, area, appearance)];
+  }
+  const icon = ROUND_BUTTON_ICONS[names[0]];
+  const mainButtons = icon
+    ? [createRoundButton(names[0], icon, row, appearance)]
+    : createTextButtons(names, insetFrame(row, sideWidth, 0), appearance);
+  if (needsNextKeyboardKey) {
+    const nextKeyboardButton: Button = {
+      ...describeNextKeyboardKey(appearance),
+      ...describeSideButton(leftFrame, 'globe-outline'),
+    };
+    return [nextKeyboardButton, ...mainButtons, cancelButton];
   }
   const backspaceButton: Button = {
     id: 'backspace',
     label: appearance.strings.backspace,
     role: 'button',
     action: { type: 'backspace' },
-    ...describeSideButton(
-      { ...row, x: row.x + row.width - sideWidth, width: sideWidth },
-      'backspace-outline',
-    ),
+    ...describeSideButton(rightFrame, 'backspace-outline'),
   };
-  const icon = ROUND_BUTTON_ICONS[names[0]];
-  const mainButtons = icon
-    ? [createRoundButton(names[0], icon, row, appearance)]
-    : createTextButtons(names, insetFrame(row, sideWidth, 0), appearance);
   return [cancelButton, ...mainButtons, backspaceButton];
 }

@@ -55,7 +55,7 @@ export interface VoiceInput {
   handleTimer(timerId: string): void;
   isOpen(): boolean;
   /** Call only while open. */
-  createPanel(appearance: Appearance): Panel;
+  createPanel(appearance: Appearance, needsNextKeyboardKey: boolean): Panel;
 }
 
 export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
@@ -200,7 +200,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
       isHandoffShown ||
       offeredTranscript !== null ||
       session.getState().phase !== 'idle',
-    createPanel(appearance) {
+    createPanel(appearance, needsNextKeyboardKey) {
       const view = describeState(voiceStrings[appearance.uiLanguage]);
       const language = offeredTranscript?.language ?? getLanguage();
       const words = view.transcript.split(' ');
@@ -211,7 +211,12 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
           words.slice(-MAX_SHOWN_WORD_COUNT).join(' '),
           language,
         );
-      return createVoicePanel({ ...view, transcript }, language, appearance);
+      return createVoicePanel(
+        { ...view, transcript },
+        language,
+        needsNextKeyboardKey,
+        appearance,
+      );
     },
   };
 }

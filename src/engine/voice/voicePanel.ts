@@ -126,6 +126,7 @@ function drawListeningRings(
 export function createVoicePanel(
   view: VoiceView,
   language: VoiceLanguage,
+  needsNextKeyboardKey: boolean,
   appearance: Appearance,
 ): Panel {
   const { geometry, palette } = appearance;
@@ -144,7 +145,12 @@ export function createVoicePanel(
   );
   const textArea = insetFrame(textRow, TEXT_PADDING_DP, 0);
 
-  const controls = createControlButtons(controlRow, view.actions, appearance);
+  const controls = createControlButtons(
+    controlRow,
+    view.actions,
+    needsNextKeyboardKey,
+    appearance,
+  );
   const stopButton = controls.find(({ id }) => id === 'voice:stop');
   return createPanel(
     [...createLanguageChips(chipRow, language, appearance), ...controls],

@@ -70,6 +70,9 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
   };
   let sessionId = 0;
   let languageTagIndex = 0;
+  /** The tag that last produced text. A fallback restarts the recognizer, which loses the first words. */
+  const workingTagIndexes: Partial<Record<VoiceLanguage, number>> = {};
+  let hasDetectedSpeech = false;
   /** The notice already explained the recording, so the system's prompt follows it directly. */
   let shouldRequestPermission = false;
 
@@ -96,14 +99,13 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
   function startRecognizer(tagIndex: number): void {
     sessionId += 1;
     languageTagIndex = tagIndex;
+    hasDetectedSpeech = false;
     state = { ...state, phase: 'listening', isApproximate: tagIndex > 0 };
     output.emit({
       type: 'startSpeech',
       sessionId,
       languageTag: LANGUAGE_TAGS[state.language][tagIndex],
     });
-    output.startTimer(LISTENING_TIMER_ID, LISTENING_TIMEOUT_MS);
-    output.startTimer(SILENCE_TIMER_ID, SILENCE_TIMEOUT_MS);
   }
 
   function handleStatus({
@@ -118,7 +120,9 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
     } else if (!options.hasSeenNotice()) {
       endRecognition('notice');
     } else if (hasPermission) {
-      startRecognizer(0);
+      startRecognizer(workingTagIndexes[state.language] ?? 0);
+      output.startTimer(LISTENING_TIMER_ID, LISTENING_TIMEOUT_MS);
+      output.startTimer(SILENCE_TIMER_ID, SILENCE_TIMEOUT_MS);
     } else {
       endRecognition('permission');
       if (shouldRequestPermission) {
@@ -150,11 +154,11 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
   function handleError(code: SpeechErrorCode): void {
     const hasFallback =
       languageTagIndex + 1 < LANGUAGE_TAGS[state.language].length;
-    if (
-      code === 'unsupportedLanguage' &&
-      hasFallback &&
-      state.phase === 'listening'
-    ) {
+    // Some recognizers reject `sat-IN` with a generic error.
+    const isRejected =
+      code === 'unsupportedLanguage' ||
+      (code === 'failed' && languageTagIndex === 0 && !hasDetectedSpeech);
+    if (isRejected && hasFallback && state.phase === 'listening') {
       startRecognizer(languageTagIndex + 1);
     } else {
       endRecognition(code, state.partialText);
@@ -173,8 +177,13 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
   function handleRecognizerEvent(
     event: Extract<SpeechEvent, { sessionId: number }>,
   ): void {
+    if ('text' in event && event.text.trim() !== '') {
+      hasDetectedSpeech = true;
+      workingTagIndexes[state.language] = languageTagIndex;
+    }
     switch (event.type) {
       case 'speechActivity':
+        hasDetectedSpeech ||= event.isSpeaking;
         if (event.isSpeaking && state.phase === 'listening') {
           output.cancelTimer(SILENCE_TIMER_ID);
         } else {

@@ -73,3 +73,8 @@ test('a language change is announced', () => {
     text: 'English',
   });
 });
+
+test('punctuation is named in the interface language', () => {
+  const driver = createKeyboardDriver({ settings: { uiLanguage: 'sat' } });
+  expect(driver.getNode('key:?').label).toBe('ᱠᱩᱠᱞᱤ ᱪᱤᱱᱦᱟᱹ');
+});

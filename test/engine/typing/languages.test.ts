@@ -67,6 +67,7 @@ describe('the layout menu', () => {
       'Numerals',
       'Symbols',
       'Emoji',
+      'One-handed',
       'Close',
     ]);
   });

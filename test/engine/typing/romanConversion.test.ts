@@ -22,6 +22,11 @@ test.each([
   ['johar\n', 'ᱡᱚᱦᱟᱨ\n'],
   ['menag-a ', 'ᱢᱮᱱᱟᱜᱼᱟ '],
   ['johar😀', 'ᱡᱚᱦᱟᱨ😀'],
+  ["dak' ", 'ᱫᱟᱜ '],
+  ["'johar' ", "'ᱡᱚᱦᱟᱨ' "],
+  ['@ravi johar ', '@ravi ᱡᱚᱦᱟᱨ '],
+  ['ravi@example.com ', 'ravi@example.com '],
+  ['https://example.com/a ', 'https://example.com/a '],
 ])('%j gives %j', (input, expected) => {
   expect(typeRoman(input).getText()).toBe(expected);
 });
@@ -85,6 +90,20 @@ test('prediction off still converts', () => {
   expect(
     typeRoman('johar ', { settings: { prediction: false } }).getText(),
   ).toBe('ᱡᱚᱦᱟᱨ ');
+});
+
+test.each([
+  { settings: { prediction: false } },
+  { fieldKind: 'noSuggestions' },
+])('with %j, no candidate shows', options => {
+  expect(typeRoman('johar', options).getSuggestions()).toEqual([]);
+});
+
+test('clearing learned words includes the last conversion', () => {
+  const driver = typeRoman('nyupoling ');
+  driver.clearLearnedWords();
+  driver.hideKeyboard();
+  expect(driver.host.stores.learning.writeLog).toEqual([]);
 });
 
 test('a word typed in English is not converted after the globe', () => {

@@ -128,6 +128,39 @@ describe('the language', () => {
     ]);
   });
 
+  test('a later dictation starts with the fallback that worked', async () => {
+    const driver = createVoiceDriver();
+    await driver.startListening();
+    await driver.stopListening();
+
+    await driver.startListening();
+
+    expect(driver.speech.startedLanguageTags).toEqual([
+      'sat-IN',
+      'bn-IN',
+      'bn-IN',
+    ]);
+  });
+
+  test.each([
+    [[], ['sat-IN', 'bn-IN']],
+    [['ᱡᱚᱦᱟᱨ'], ['sat-IN']],
+  ])(
+    'a generic error after the partial results %j has tried %j',
+    async (partials, expectedTags) => {
+      const driver = createVoiceDriver({
+        scripts: {
+          'sat-IN': { partials, error: 'failed' },
+          'bn-IN': { partials: [], error: 'failed' },
+        },
+      });
+
+      await driver.startListening();
+
+      expect(driver.speech.startedLanguageTags).toEqual(expectedTags);
+    },
+  );
+
   test('Santali through a fallback is labelled approximate', async () => {
     const driver = createVoiceDriver();
 

@@ -118,3 +118,12 @@ test('the language of the last transcript is used for the next dictation', () =>
     url: 'santalikeyboard://dictation?language=sat',
   });
 });
+
+test('the panel has the next-keyboard key where iOS requires one', () => {
+  const driver = createIosDriver();
+  driver.tap('mic');
+
+  driver.updateEnvironment({ needsNextKeyboardKey: true });
+
+  expect(driver.getNode('nextKeyboard').role).toBe('nextKeyboard');
+});
