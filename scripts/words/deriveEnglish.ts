@@ -8,7 +8,7 @@ import {
   type Sentence,
 } from './corpus';
 import { estimateBigrams } from './estimateBigrams';
-import { countWords, scaleCounts } from './estimateFrequencies';
+import { countWords, flattenCounts, scaleCounts } from './estimateFrequencies';
 import {
   addCount,
   MILLION,
@@ -25,12 +25,15 @@ const COUNT_TABLE = 'corpus/english/word_counts.tsv';
 /** The count table's part of each frequency. The sentences give the rest. */
 const COUNT_TABLE_SHARE = 0.3;
 const INDIAN_NAME_SHARE = 1 / MILLION;
-const MAX_BIGRAM_COUNT = 130000;
+const MAX_BIGRAM_COUNT = 110000;
 
 /** Tatoeba's stock characters. */
 const INFLATED_NAMES =
   /^(?:tom|mary|sami|layla|ziri|yanni|fadil|mennad)(?:'s|'ll|'d)?$/;
 const INFLATED_NAME_SHARE = 20 / MILLION;
+/** Entries of the offensive list, or their inflections, whose usual sense is harmless. */
+const HARMLESS_WORD =
+  /^(?:escort|snatch|spiced|suck|cocked|butting|pegging|domination|hardcore|nipple|swastika|undressing|skeet|snowballing|shrimping|bareback|bondage)/;
 const STORABLE_WORD = /^[ -ÿ]+$/;
 
 function listIndianNames(): string[] {
@@ -109,15 +112,18 @@ export function deriveEnglish(dataDirectory: string): WordTables {
   }
   new Set(listIndianNames()).forEach(name => addWord(name, INDIAN_NAME_SHARE));
 
-  const offensiveWords = listOffensiveWords(shares);
+  const offensiveWords = listOffensiveWords(shares).filter(
+    word => !HARMLESS_WORD.test(word),
+  );
   offensiveWords.forEach(word => shares.delete(word));
   const words: Counts = new Map(offensiveWords.map(word => [word, 0]));
-  scaleCounts(shares, MILLION).forEach((frequency, word) =>
+  const flatShares = flattenCounts(shares);
+  scaleCounts(flatShares, MILLION).forEach((frequency, word) =>
     words.set(spellings.get(word) ?? word, frequency),
   );
   return {
     words,
-    bigrams: estimateBigrams(sentences, shares, MAX_BIGRAM_COUNT),
+    bigrams: estimateBigrams(sentences, flatShares, MAX_BIGRAM_COUNT),
     suffixes: new Map(),
   };
 }

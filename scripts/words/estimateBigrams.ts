@@ -17,7 +17,7 @@ import {
 
 /** Occurrences taken from each bigram. */
 const WORD_DISCOUNT = 0.8;
-const ENDING_DISCOUNT = 0.8;
+const ENDING_DISCOUNT = 0.95;
 /** Added to each row's back-off, so that a rare word relies on its ending. */
 const BACKOFF_PRIOR_COUNT = 2;
 const MIN_ENDING_SUCCESSOR_COUNT = 200;

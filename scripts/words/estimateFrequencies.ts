@@ -17,6 +17,9 @@ const UNIGRAM_DISCOUNT = 0.5;
  */
 const REPETITION_EXPONENT = 0.2;
 
+/** Any corpus overstates its own frequent words. */
+const FLATTENING_EXPONENT = 0.85;
+
 /** Returns the weighted, discounted count of each word of `sentences`. */
 export function countWords(sentences: Sentence[]): Counts {
   const occurrenceCounts: Counts = new Map();
@@ -48,6 +51,16 @@ export function countWords(sentences: Sentence[]): Counts {
 export function scaleCounts(counts: Counts, total: number): Counts {
   const factor = total / sumValues(counts.values());
   return new Map([...counts].map(([word, count]) => [word, count * factor]));
+}
+
+/** Returns the share of each word, with the frequent ones reduced. */
+export function flattenCounts(counts: Counts): Counts {
+  return scaleCounts(
+    new Map(
+      [...counts].map(([word, count]) => [word, count ** FLATTENING_EXPONENT]),
+    ),
+    1,
+  );
 }
 
 /** Returns the `maxSize` highest counts. */

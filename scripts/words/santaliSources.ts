@@ -24,7 +24,7 @@ const TEXT_WEIGHTS: Record<string, number> = {
 
 /** The weight of one use in a table of word counts. */
 const COUNT_TABLE_WEIGHTS: Record<string, number> = {
-  'corpus/santali/tatoeba_word_counts.tsv': 1,
+  'corpus/santali/tatoeba_word_counts.tsv': 1.5,
   'corpus/santali/unilex_word_counts.tsv': 0.1,
 };
 
@@ -32,8 +32,8 @@ const COUNT_TABLE_WEIGHTS: Record<string, number> = {
 const WORD_LIST_WEIGHTS: Record<string, number> = {
   'corpus/santali/indiccorp_words.txt': 0.05,
   'corpus/santali/ofdn_words.txt': 0.05,
-  'dictionary/wiktionary.tsv': 15,
-  'dictionary/odisha_course_2018.tsv': 15,
+  'dictionary/wiktionary.tsv': 30,
+  'dictionary/odisha_course_2018.tsv': 30,
   'dictionary/hembram_open_dictionary.tsv': 5,
   'dictionary/hembram_categories.tsv': 5,
   'dictionary/hembram_glossary_sat_eng.tsv': 0.2,

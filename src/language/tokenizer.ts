@@ -8,7 +8,7 @@ export interface Token {
   text: string;
 }
 
-const MAX_WORD_LENGTH = 32;
+export const MAX_WORD_LENGTH = 32;
 
 const OL_CHIKI_WORD = '[ᱚ-ᱷ][ᱚ-ᱽ]*';
 const LATIN_LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ]';

@@ -22,7 +22,7 @@ export class LearnedBigrams {
       name: 'bigrams',
       columnNames: ['count', 'lastUsed'],
       rankColumn: 'count',
-      maxLoadedShardCount: 32,
+      maxLoadedShardCount: 48,
     });
   }
 

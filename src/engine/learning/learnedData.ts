@@ -130,10 +130,10 @@ export class LearnedData {
 
   /** The store appends, so only a new file makes a removed word unreadable. */
   private rewriteStore(): void {
-    const keys = [
-      ...this.words.table.getStoreKeys(),
-      ...this.bigrams.table.getStoreKeys(),
-    ];
+    const tables = [this.words.table, this.bigrams.table];
+    // The copy of the store takes the memory that the shards had.
+    tables.forEach(table => table.unloadShards(0));
+    const keys = tables.flatMap(table => table.getStoreKeys());
     const values = keys.map(key => this.store.getBytes(key));
     this.store.erase();
     this.writeHeader();

@@ -29,7 +29,7 @@ export class LearnedWords {
       name: 'words',
       columnNames: ['count', 'lastUsed', 'confirmedCount', 'caseMask'],
       rankColumn: 'confirmedCount',
-      maxLoadedShardCount: 256,
+      maxLoadedShardCount: 128,
     });
   }
 

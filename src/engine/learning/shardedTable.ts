@@ -55,11 +55,13 @@ export class ShardedTable<Column extends string> {
   getShard(shardName: string): Table<Column | UsageColumn> {
     let shard = this.shards.get(shardName);
     if (!shard) {
-      this.unloadExcessShards();
+      this.unloadShards(this.schema.maxLoadedShardCount);
       const bytes = this.store.getBytes(this.getStoreKey(shardName));
       shard = new Table(this.schema.columnNames, bytes);
-      this.shards.set(shardName, shard);
     }
+    // The map's order is the order of use.
+    this.shards.delete(shardName);
+    this.shards.set(shardName, shard);
     return shard;
   }
 
@@ -74,9 +76,22 @@ export class ShardedTable<Column extends string> {
   ): void {
     const shard = this.getShard(shardName);
     const index = shard.ensureRow(key);
-    shard.columns.lastUsed[index] = UNSAVED;
+    const { count, lastUsed } = shard.columns;
+    const previousCount = count[index];
+    lastUsed[index] = UNSAVED;
     update(shard.columns, index);
-    this.recordChange(shardName);
+    this.unsavedShardNames.add(shardName);
+
+    // A key press must not scan the shard. `minLastUsed` stays a lower bound.
+    const directory = this.getDirectory();
+    const shardIndex = directory.ensureRow(shardName);
+    const { rowCount, countSum, maxRankCount } = directory.columns;
+    rowCount[shardIndex] = shard.keys.length;
+    countSum[shardIndex] += count[index] - previousCount;
+    maxRankCount[shardIndex] = Math.max(
+      maxRankCount[shardIndex],
+      shard.columns[this.schema.rankColumn][index],
+    );
   }
 
   removeRows(shardName: string, shouldRemove: (key: string) => boolean): void {
@@ -115,7 +130,7 @@ export class ShardedTable<Column extends string> {
       const shardName = directory.keys[shardIndex];
       const shard = this.getShard(shardName);
       const index = shard.columns.lastUsed.indexOf(lastUsed);
-      // Otherwise the shard is damaged, and its new summary corrects the count.
+      // Otherwise the summary was outdated, and `recordChange` corrects it.
       if (index >= 0) {
         eviction.keys.add(shard.keys[index]);
         eviction.lastUsed = lastUsed;
@@ -161,13 +176,10 @@ export class ShardedTable<Column extends string> {
     this.unsavedShardNames.clear();
   }
 
-  /** Unloads the shards that were loaded first. */
-  private unloadExcessShards(): void {
+  /** Unloads the least recently used of the saved shards, until `keptCount` remain. */
+  unloadShards(keptCount: number): void {
     for (const shardName of this.shards.keys()) {
-      if (
-        this.shards.size <
-        this.schema.maxLoadedShardCount + this.unsavedShardNames.size
-      ) {
+      if (this.shards.size <= keptCount + this.unsavedShardNames.size) {
         return;
       }
       if (!this.unsavedShardNames.has(shardName)) {

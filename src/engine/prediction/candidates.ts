@@ -5,7 +5,7 @@ import { CANDIDATE_COUNT, type KeyNeighbours } from './types';
 import { compareScoredWords, type ScoredWord } from './wordStream';
 
 /** Exact completions have run short when fewer than three reach this score. */
-const MIN_LIKELY_SCORE = 0.00003;
+const MIN_LIKELY_SCORE = 0.0001;
 
 /** Returns the best distinct words of `words`, best first. */
 function selectBestWords(words: ScoredWord[]): ScoredWord[] {
@@ -49,9 +49,33 @@ export function findCompletions(prefixes: string[], ranker: Ranker): string[] {
   return best.map(({ word }) => word);
 }
 
+/** Returns the best of `completions`, suffixed stems and corrections. */
+function addAlternatives(
+  completions: ScoredWord[],
+  prefix: string,
+  ranker: Ranker,
+  keyNeighbours: KeyNeighbours,
+): ScoredWord[] {
+  const { vocabulary } = ranker;
+  let best = selectBestWords([
+    ...completions,
+    ...findSuffixedWords(prefix, ranker, getScoreToBeat(completions)),
+  ]);
+  for (const correction of findCorrectedPrefixes(
+    prefix,
+    vocabulary.script,
+    vocabulary,
+    keyNeighbours,
+  )) {
+    best = addCompletions(best, ranker, correction.prefix, correction.weight);
+  }
+  return best;
+}
+
 /**
- * Returns the lowercase candidates for `prefix`: its exact completions and,
- * when those run short, suffixed stems and corrections.
+ * Returns the lowercase candidates for `prefix`. The two best exact completions
+ * always come first; when completions run short, alternatives compete for the
+ * remaining positions.
  */
 export function findCandidates(
   prefix: string,
@@ -61,22 +85,19 @@ export function findCandidates(
   const { vocabulary } = ranker;
   // The space bar enters a complete word in one tap too, so it gives up its position.
   const skippedWord = vocabulary.getCaseMask(prefix) === 0 ? prefix : '';
-  let best = ranker.rankCompletions(prefix, 0, skippedWord);
-  if (prefix !== '' && getScoreToBeat(best) < MIN_LIKELY_SCORE) {
-    best = selectBestWords([
-      ...best,
-      ...findSuffixedWords(prefix, ranker, getScoreToBeat(best)),
-    ]);
-    for (const correction of findCorrectedPrefixes(
-      prefix,
-      vocabulary.script,
-      vocabulary,
-      keyNeighbours,
-    )) {
-      best = addCompletions(best, ranker, correction.prefix, correction.weight);
-    }
-  }
-  const words = best.map(({ word }) => word);
+  const completions = ranker.rankCompletions(prefix, 0, skippedWord);
+  const isShort =
+    prefix !== '' && getScoreToBeat(completions) < MIN_LIKELY_SCORE;
+  const best = isShort
+    ? [
+        ...completions.slice(0, CANDIDATE_COUNT - 1),
+        ...addAlternatives(completions, prefix, ranker, keyNeighbours),
+      ]
+    : completions;
+  const words = [...new Set(best.map(({ word }) => word))].slice(
+    0,
+    CANDIDATE_COUNT,
+  );
   const hasRoom = words.length < CANDIDATE_COUNT && !words.includes(prefix);
   return hasRoom && vocabulary.getFrequency(prefix) > 0
     ? [prefix, ...words]

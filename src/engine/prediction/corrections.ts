@@ -8,12 +8,13 @@ import {
 import type { KeyNeighbours } from './types';
 
 /** How likely each error is, relative to typing the word's own spelling. */
-const OMITTED_MARK_WEIGHT = 0.05;
+const OMITTED_MARK_WEIGHT = 0.1;
 const CONFUSED_LETTER_WEIGHT = 0.02;
-const NEIGHBOURING_KEY_WEIGHT = 0.002;
+/** A neighbouring key, or two letters in the wrong order. */
+const SLIP_WEIGHT = 0.002;
 
 /** A shorter prefix is one key away from too many others. */
-const MIN_NEIGHBOURING_KEY_PREFIX_LENGTH = 3;
+const MIN_SLIP_PREFIX_LENGTH = 3;
 
 /** The marks that may follow each letter. An apostrophe may follow any Latin letter. */
 const MARKS_BY_LETTER = new Map([
@@ -41,7 +42,8 @@ export interface CorrectedPrefix {
 
 /**
  * Returns the prefixes in `lexicon` that `typedPrefix` may stand for, most
- * likely first. Each differs from it by omitted marks and at most one letter.
+ * likely first. Each differs from it by one slip, or by omitted marks and at
+ * most one confused letter.
  */
 export function findCorrectedPrefixes(
   typedPrefix: string,
@@ -50,8 +52,7 @@ export function findCorrectedPrefixes(
   keyNeighbours: KeyNeighbours,
 ): CorrectedPrefix[] {
   const corrections: CorrectedPrefix[] = [];
-  const allowsNeighbours =
-    typedPrefix.length >= MIN_NEIGHBOURING_KEY_PREFIX_LENGTH;
+  const allowsSlips = typedPrefix.length >= MIN_SLIP_PREFIX_LENGTH;
 
   function extendPrefix(
     prefix: string,
@@ -69,7 +70,7 @@ export function findCorrectedPrefixes(
     const character = typedPrefix[position];
     const next = position + 1;
     extendPrefix(prefix + character, next, weight, hasSubstitution);
-    if (weight <= NEIGHBOURING_KEY_WEIGHT) {
+    if (weight <= SLIP_WEIGHT) {
       return;
     }
     const marks =
@@ -87,9 +88,17 @@ export function findCorrectedPrefixes(
     if (confusedLetter && !hasSubstitution) {
       extendPrefix(prefix + confusedLetter, next, CONFUSED_LETTER_WEIGHT, true);
     }
-    if (weight === 1 && allowsNeighbours) {
+    if (weight === 1 && allowsSlips) {
+      if (next < typedPrefix.length && typedPrefix[next] !== character) {
+        extendPrefix(
+          prefix + typedPrefix[next] + character,
+          next + 1,
+          SLIP_WEIGHT,
+          true,
+        );
+      }
       for (const neighbour of keyNeighbours.get(character) ?? '') {
-        extendPrefix(prefix + neighbour, next, NEIGHBOURING_KEY_WEIGHT, true);
+        extendPrefix(prefix + neighbour, next, SLIP_WEIGHT, true);
       }
     }
   }

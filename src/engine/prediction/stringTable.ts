@@ -1,6 +1,6 @@
 import type { IndexRange } from './indexRange';
 
-const MAX_CACHE_SIZE = 2048;
+const MAX_CACHE_SIZE = 1024;
 /** `findIndex` searches the cached range of a prefix of this length. */
 const INDEXED_PREFIX_LENGTH = 2;
 

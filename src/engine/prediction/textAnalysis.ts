@@ -8,6 +8,7 @@ import {
   getWordScript,
   isCodeOrAddress,
   isWord,
+  MAX_WORD_LENGTH,
   tokenize,
   type Token,
 } from '../../language/tokenizer';
@@ -49,7 +50,7 @@ function getTrailingText(text: string, characterPattern: RegExp): string {
 
 /**
  * Returns the word of `script` that ends at the cursor, or null inside a
- * number or an address. `isMarkLikely` tells whether the final substitute of
+ * number, an address or an overlong word. `isMarkLikely` tells whether the final substitute of
  * a clean `prefix` is a mark, as in `ᱠᱟ.`, and not punctuation.
  */
 export function getUnfinishedWord(
@@ -62,6 +63,9 @@ export function getUnfinishedWord(
     return /[.?!]$/.test(run) ? { typedText: '', prefix: '' } : null;
   }
   const trailingText = getTrailingText(run, WORD_CHARACTERS[script]);
+  if (trailingText.length >= MAX_WORD_LENGTH) {
+    return null;
+  }
   // The longest ending that is a word: a quotation mark or a period may precede it.
   for (let start = 0; start < trailingText.length; start++) {
     const typedText = trailingText.slice(start);

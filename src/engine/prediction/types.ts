@@ -38,8 +38,8 @@ export interface Predictor {
   /**
    * Call after each insertion by the user: a letter, a separator, a newline or
    * a candidate with its space. Learns the words that the last character
-   * commits. A word before `.`, `-` or `:` may begin an address, so it waits
-   * for the next character or for `finishField`.
+   * commits. A word before punctuation may begin an address or a code, so it
+   * waits for the next character or for `finishField`.
    */
   learnFromText(textBefore: string): void;
   /** Stops offering `word`, learned or bundled. Call `save` after it. */

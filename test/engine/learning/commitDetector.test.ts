@@ -33,6 +33,9 @@ it.each([
   '  ',
   '.\n',
   '." ',
+  '😀',
+  '😀😀 ',
+  '!😀',
 ])('commits a word once before %j', separator => {
   expect(getCommits(`ᱦᱚᱲ${separator}`)).toEqual(['>ᱦᱚᱲ']);
 });
@@ -76,6 +79,9 @@ it.each([
   'example.org?query',
   '@name',
   'pass_word',
+  'Secret!23',
+  'Secret!?@x',
+  'secret(1)',
 ])('commits no part of %s, nor uses it as a previous word', token => {
   expect(getCommits(`see ${token} now `)).toEqual(['>see', '>now']);
 });
