@@ -17,7 +17,7 @@ const CONTINUATION = /^(or|and|but) \S/;
 const TERM_START = /^to \w/;
 const SCIENTIFIC_NAME = /^[A-Z][a-z]+ [A-Za-z][a-z]+$/;
 const FILLER =
-  /name of (an|the) Ol Chiki letter|letter of the Ol Chiki|^(introduces |from \S+̓$|zzz$|unknown$|[b-hj-z]$)|^[^a-z]*$/iu;
+  /name of (an|the) Ol Chiki letter|letter of the Ol Chiki|^(introduces |from \S+̓$|zzz$|unknown$|[b-hj-z]$)|^[^a-z]*$|\+/iu;
 
 export function isVerbTerm(term: string): boolean {
   return /^to (?!(me|you|him|her|them|us|whom|the|a|an|and|this|that|one|no)\b)/.test(

@@ -80,7 +80,9 @@ const EMOJI_DESCRIPTION =
   /:|\b(face|hands?|with|button|pointing|person|speech|symbol|facing|thought|bubble|salute|flag|points|struck|interrobang|asterism|overline|caret|love|rolling|exploding|grinning|map|deaf|entry|hearts|mark|together|oncoming)\b/;
 /** A word starts with a full letter and has a vowel. */
 const WELL_FORMED_WORD = /^(?=.*[ᱚᱟᱤᱩᱮᱳ])[ᱚ-ᱶ][ᱚ-ᱽ]*$/;
+/** The search finds a plural by its stem. */
 const PLURAL_FORM = /^.{3,}(ᱠᱚ|ᱠᱤᱱ)$/;
+/** ᱹ follows only ᱚ, ᱟ and ᱮ. */
 const MISPLACED_MARK = /[^ᱚᱟᱤᱩᱮᱳᱸ]ᱹ|[ᱤᱩᱳ]ᱹ/;
 
 /** Returns the lowercase English names of foreign languages and scripts. */

@@ -2,7 +2,7 @@ import { defineStrings } from './stringTables';
 
 export const dictionaryStrings = defineStrings({
   en: {
-    searchLabel: 'Ol Chiki or English',
+    searchLabel: 'Search words',
     showKeyboard: 'Show Ol Chiki keyboard',
     hideKeyboard: 'Hide Ol Chiki keyboard',
     emptyTitle: 'Search a word',
@@ -15,7 +15,7 @@ export const dictionaryStrings = defineStrings({
     clearRecent: 'Clear recent lookups',
     loading: 'Opening the dictionary',
     loadFailedTitle: 'Couldn’t open the dictionary',
-    loadFailedMessage: 'Close other apps and try again.',
+    loadFailedMessage: 'Try again, or close the app and reopen it.',
     copyWord: 'Copy word',
     meanings: 'Meanings',
     example: 'Example',
@@ -53,9 +53,9 @@ export const dictionaryStrings = defineStrings({
     recent: 'ᱱᱤᱛᱚᱜᱟᱜ',
     clear: 'ᱯᱷᱟᱨᱪᱟᱭ ᱢᱮ',
     clearRecent: 'ᱱᱤᱛᱚᱜᱟᱜ ᱟᱹᱲᱟᱹ ᱠᱚ ᱯᱷᱟᱨᱪᱟᱭ ᱢᱮ',
-    loading: 'ᱟᱹᱲᱟᱹ ᱢᱩᱨᱟᱹᱭ ᱞᱟᱫᱮᱜ ᱠᱟᱱᱟ',
-    loadFailedTitle: 'ᱟᱹᱲᱟᱹ ᱢᱩᱨᱟᱹᱭ ᱵᱟᱝ ᱡᱷᱤᱡ ᱞᱮᱱᱟ',
-    loadFailedMessage: 'ᱮᱴᱟᱜ ᱮᱯ ᱠᱚ ᱵᱚᱸᱫ ᱠᱟᱛᱮ ᱫᱩᱦᱲᱟᱹ ᱠᱩᱨᱩᱢᱩᱴᱩᱭ ᱢᱮ ᱾',
+    loading: 'ᱥᱟᱵᱟᱫ ᱞᱟᱫᱮᱜ ᱠᱟᱱᱟ',
+    loadFailedTitle: 'ᱥᱟᱵᱟᱫ ᱵᱟᱝ ᱡᱷᱤᱡ ᱞᱮᱱᱟ',
+    loadFailedMessage: 'ᱫᱩᱦᱲᱟᱹ ᱠᱩᱨᱩᱢᱩᱴᱩᱭ ᱢᱮ, ᱥᱮ ᱮᱯ ᱵᱚᱸᱫ ᱠᱟᱛᱮ ᱫᱩᱦᱲᱟᱹ ᱡᱷᱤᱡ ᱢᱮ ᱾',
     copyWord: 'ᱟᱹᱲᱟᱹ ᱱᱚᱠᱚᱞ ᱢᱮ',
     meanings: 'ᱢᱮᱱᱮᱛ',
     example: 'ᱫᱟᱹᱭᱠᱟᱹ',

@@ -27,7 +27,7 @@ const NEGLIGIBLE_RATIO = 20;
 const DISTANCE_DIVISORS = [1e-6, 1, 4, 20];
 const LOOSE_DISTANCE = 3;
 /** Words and the punctuation that senses have. Any other character matches nothing. */
-const SENSE_TEXT = /^[a-z0-9 ,.:;()/&"“”]+$/;
+const SENSE_TEXT = /^[a-z0-9¼-¾⅛-⅞ ,.:;()/&"“”]+$/;
 /** The roman key is loose, so only a common word is accepted as a stem. Per million words. */
 const MIN_ROMAN_STEM_FREQUENCY = 20;
 

@@ -68,7 +68,10 @@ function findStem(data: DictionaryData, word: string): StemMatch | null {
   );
 }
 
-/** Returns the one entry that `word` leads to, directly or by its stem, or none. An entry that is not in use yields to a stem. */
+/**
+ * Returns the one entry that `word` leads to, directly or by its stem, or none.
+ * An exact match with a frequency of 0 competes with the inexact ones.
+ */
 export function findWord(data: DictionaryData, word: string): number[] {
   const { exact, similar } = findSpellings(data, word);
   if (exact.length > 0 && readEntry(data.entries, exact[0]).frequency > 0) {
