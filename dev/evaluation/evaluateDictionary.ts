@@ -7,7 +7,7 @@ import { readFileSync } from 'node:fs';
 import { compileDictionary } from '../../scripts/dictionary/compileDictionary';
 import { readDictionaryTable } from '../../scripts/dictionary/dictionaryTable';
 import { loadLexicon } from '../../scripts/words/loadLexicon';
-import { extractWords, getWordScript } from '../../src/language/tokenizer';
+import { getWordScript, tokenize } from '../../src/language/tokenizer';
 import { createDictionary } from '../../src/services/dictionary/dictionary';
 
 function formatShare(count: number, total: number): string {
@@ -22,10 +22,11 @@ function evaluateDictionary(filePath: string | undefined): void {
   }
   const entries = readDictionaryTable();
   const dictionary = createDictionary(compileDictionary(entries));
-  const words = extractWords(
-    readFileSync(filePath, 'utf8'),
-    loadLexicon('olchiki'),
-  ).filter(word => getWordScript(word) === 'olchiki');
+  const words = tokenize(readFileSync(filePath, 'utf8'), loadLexicon('olchiki'))
+    .filter(
+      ({ kind, text }) => kind === 'word' && getWordScript(text) === 'olchiki',
+    )
+    .map(({ text }) => text);
   const matches = dictionary
     .glossPhrase(words.join(' '))
     .map(({ text, entryId }) => ({

@@ -39,7 +39,7 @@ interface Term {
   sourceIds: Set<SourceId>;
 }
 
-export interface MergedSenses {
+interface MergedSenses {
   senses: WeightedTerm[][];
   pos: DictionaryEntry['pos'];
   sourceIds: Set<SourceId>;

@@ -33,6 +33,7 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/\baboriginal\b/gi, 'Adivasi'],
   [/\bKolarian\b/g, 'Munda'],
   [/\bnatives of India\b/g, 'people in India'],
+  [/\ban (donkey|labourer)/g, 'a $1'],
   [/\bniggardly\b/g, 'stingy'],
   [/\ba Adivasi/g, 'an Adivasi'],
   [/\b(low|inferior|degraded) (?=(Hindu )?caste)/g, ''],
@@ -46,6 +47,7 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
 /** A clause that matches is an insult or a stereotype, and is dropped whole. */
 const DEMEANING_CLAUSE =
   /\b(savages?|heathen|barbar\w+|bastard|sluts?|slattern\w*|hussy|wanton|effeminate|idiots?|imbecile|half-?witted|monstrous|negro|superstitious|loose (woman|character)|(term|form) of abuse|in abuse|abusive (term|epithet)|when scolding)\b/i;
+const INSULT_OF_WOMEN = /\b(fat|plump|abusive)( young)? wom[ae]n\b/;
 const REFERENCE_TO_WOMEN = /\b(to|of) (women|girls|females|a woman)\b/;
 const DISPARAGEMENT =
   /\b(fat|stout|ugly|talkative|garrulous|gossip\w*|dirty|untidy|quarrelsome|lazy|shameless|immodest|lewd|unchaste|airs|foolish|silly|stupid|in heat)\b/;
@@ -53,7 +55,7 @@ const DISPARAGEMENT =
 function isDemeaning(clause: string): boolean {
   return (
     DEMEANING_CLAUSE.test(clause) ||
-    /\bfat women\b/.test(clause) ||
+    INSULT_OF_WOMEN.test(clause) ||
     (REFERENCE_TO_WOMEN.test(clause) && DISPARAGEMENT.test(clause))
   );
 }

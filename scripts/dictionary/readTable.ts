@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export type TableRow = Record<string, string>;
+type TableRow = Record<string, string>;
 
 /** Reads a tab-separated file whose first line names the columns. A missing cell is ''. */
 export function readTable(filePath: string): TableRow[] {

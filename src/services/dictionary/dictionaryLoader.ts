@@ -1,12 +1,12 @@
 import { createObservable, type Observable } from '../observable';
 import type { Dictionary } from './dictionary';
 
-export type DictionaryState =
+type DictionaryState =
   | { status: 'loading' }
   | { status: 'failed' }
   | { status: 'ready'; dictionary: Dictionary };
 
-export interface DictionaryLoader {
+interface DictionaryLoader {
   state: Observable<DictionaryState>;
   retryLoad(): void;
 }

@@ -11,13 +11,13 @@ const MAX_LOOKUP_COUNT = 20;
 const STORE_KEY = 'recentLookups';
 const FORMAT_VERSION = '1';
 
-export interface RecentLookup {
+interface RecentLookup {
   entryId: string;
   /** An ISO 8601 time. */
   at: string;
 }
 
-export interface RecentLookupService {
+interface RecentLookupService {
   /** The latest first, one for each entry. */
   lookups: Observable<RecentLookup[]>;
   addLookup(entryId: string): void;
