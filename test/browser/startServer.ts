@@ -5,7 +5,11 @@ import path from 'node:path';
 export default async function startServer() {
   const server = fork(
     path.resolve(__dirname, '../../dev/browser/servePreview.ts'),
-    { execArgv: ['--import', 'tsx'] },
+    {
+      execArgv: ['--import', 'tsx'],
+      // Under Jest's NODE_ENV, react-native-web would disable its animations.
+      env: { ...process.env, NODE_ENV: 'production' },
+    },
   );
   global.previewServerProcess = server;
   process.env.PREVIEW_URL = await new Promise((resolve, reject) => {
