@@ -18,6 +18,7 @@ import { createMemoryStore, type MemoryStore } from './memoryStore';
 
 export const STORE_NAMES = [
   'app',
+  'notes',
   'notesBackup',
   'settings',
   'keyboard',

@@ -23,6 +23,7 @@ export function createNativeServices(): PlatformServices {
     platform: isIos ? 'ios' : 'android',
     stores: {
       app: createMmkvStore('app', 'single-process'),
+      notes: createMmkvStore('notes', 'single-process'),
       notesBackup: createMmkvStore('notes-backup', 'single-process'),
       // The Android keyboard opens this store from its own process.
       settings: NativeAppGroup

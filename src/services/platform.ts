@@ -85,6 +85,7 @@ export interface PlatformServices {
   platform: 'android' | 'ios';
   stores: {
     app: KeyValueStore;
+    notes: KeyValueStore;
     notesBackup: KeyValueStore;
     settings: KeyValueStore;
   };

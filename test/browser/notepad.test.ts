@@ -5,7 +5,7 @@ import { setUpPhone } from './phoneFixture';
 
 const startPhone = setUpPhone();
 const NOTES = { notes: JSON.stringify(createSampleNotes()) };
-const WITH_NOTES = { storedValues: { app: NOTES, notesBackup: NOTES } };
+const WITH_NOTES = { storedValues: { notes: NOTES, notesBackup: NOTES } };
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });

@@ -17,7 +17,7 @@ const NO_NOTES: PhoneOptions = {
 };
 const WITH_NOTES: PhoneOptions = {
   ...NO_NOTES,
-  storedValues: { app: NOTES, notesBackup: NOTES },
+  storedValues: { notes: NOTES, notesBackup: NOTES },
 };
 
 function createScene(
@@ -50,7 +50,7 @@ async function writeNote(
 
 function fillStorage(page: Page): Promise<void> {
   return page.evaluate(() => {
-    window.preview.device.stores.app.isFull = true;
+    window.preview.device.stores.notes.isFull = true;
   });
 }
 
@@ -72,7 +72,7 @@ export const SCENES: Scene[] = [
   }),
   createScene('recovered', {
     ...NO_NOTES,
-    storedValues: { app: { notes: '[{"id' }, notesBackup: NOTES },
+    storedValues: { notes: { notes: '[{"id' }, notesBackup: NOTES },
   }),
   createScene('list-save-failed', WITH_NOTES, async page => {
     await fillStorage(page);

@@ -1,19 +1,15 @@
 import { number, object, string, type InferType } from 'yup';
 
 import { LETTERS } from '../../language/olChiki';
-import {
-  FORMAT_VERSION_KEY,
-  readJson,
-  type KeyValueStore,
-} from '../../engine/storage';
+import { readJson, type KeyValueStore } from '../../engine/storage';
 import { createObservable, type Observable } from '../observable';
+import { writeVersionedJson } from '../versionedStore';
 import { getCourse } from './course';
 
 export const PASSING_SCORE = 70;
 export const MAX_SCORE = 100;
 
 export const PROGRESS_KEY = 'lessonProgress';
-const FORMAT_VERSION = '1';
 
 type LessonStatus = 'locked' | 'available' | 'completed';
 
@@ -81,8 +77,7 @@ export function createProgressService(store: KeyValueStore): ProgressService {
   const hasUnsavedChanges = createObservable(false);
 
   function writeProgress(records: LessonProgress[]): void {
-    store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
-    store.setString(PROGRESS_KEY, JSON.stringify(records));
+    writeVersionedJson(store, PROGRESS_KEY, JSON.stringify(records));
     hasUnsavedChanges.setValue(false);
   }
 

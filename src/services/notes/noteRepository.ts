@@ -1,15 +1,16 @@
-import { FORMAT_VERSION_KEY, type KeyValueStore } from '../../engine/storage';
+import type { KeyValueStore } from '../../engine/storage';
+import type { PlatformServices } from '../platform';
+import { writeVersionedJson } from '../versionedStore';
 import type { Note } from './note';
 import { parseNoteList, serializeNoteList } from './noteListFormat';
 
-const FORMAT_VERSION = '1';
 const NOTES_KEY = 'notes';
-/** Followed by 1, 2 and so on. These keys are never overwritten. */
+/** Followed by 1, 2 and so on, in the `app` store, which is never erased. */
 const DAMAGED_NOTES_KEY_PREFIX = 'damagedNotes.';
 const EMPTY_LIST_JSON = '[]';
 
-/** `backupFailed`: the main list was written, so nothing is at risk yet. */
-export type WriteResult = 'written' | 'backupFailed' | 'failed';
+/** `incomplete`: the notes are stored, but the second copy or an erasure is still due. */
+export type WriteResult = 'written' | 'incomplete' | 'failed';
 
 export interface NoteRepository {
   loadedNotes: Note[];
@@ -17,6 +18,11 @@ export interface NoteRepository {
   wasRecovered: boolean;
   /** True if the two stored lists should be written again. */
   needsWrite: boolean;
+  /**
+   * Reads again each store whose read threw, and returns the notes that
+   * `loadedNotes` missed. A store is never written before it has been read.
+   */
+  retryFailedReads(): Note[];
   writeNotes(notes: readonly Note[]): WriteResult;
 }
 
@@ -24,15 +30,18 @@ export interface NoteRepository {
  * Reads the main list and its backup. They differ only after damage or an
  * interrupted write, and then the later version of every note is kept.
  */
-export function openNoteRepository(
-  mainStore: KeyValueStore,
-  backupStore: KeyValueStore,
-): NoteRepository {
-  const mainJson = mainStore.getString(NOTES_KEY) ?? EMPTY_LIST_JSON;
-  const backupJson = backupStore.getString(NOTES_KEY) ?? EMPTY_LIST_JSON;
+export function openNoteRepository({
+  app: appStore,
+  notes: mainStore,
+  notesBackup: backupStore,
+}: PlatformServices['stores']): NoteRepository {
+  const unreadStores = new Set<KeyValueStore>();
+  const mainJson = readList(mainStore);
+  const backupJson = readList(backupStore);
   const areListsEqual = mainJson === backupJson;
   const main = parseNoteList(mainJson);
   const backup = areListsEqual ? main : parseNoteList(backupJson);
+
   const recoveredNotes = selectNewerNotes(backup.notes, main.notes);
   const recoveredIds = collectIds(recoveredNotes);
   const loadedNotes = main.notes
@@ -48,38 +57,77 @@ export function openNoteRepository(
   if (backup.isDamaged && !isMainUsable) {
     damagedJsons.add(backupJson);
   }
-  let backedUpIds = collectIds(loadedNotes);
+  /** The notes whose text may be in either file. */
+  let storedIds = collectIds(loadedNotes);
 
-  function writeMainList(json: string): void {
-    for (const damagedJson of Array.from(damagedJsons)) {
-      mainStore.setString(findUnusedDamagedKey(mainStore), damagedJson);
-      damagedJsons.delete(damagedJson);
+  function readList(store: KeyValueStore): string {
+    try {
+      const json = store.getString(NOTES_KEY) ?? EMPTY_LIST_JSON;
+      unreadStores.delete(store);
+      return json;
+    } catch {
+      unreadStores.add(store);
+      return EMPTY_LIST_JSON;
     }
-    writeList(mainStore, json);
   }
 
-  function writeBackupList(json: string, noteIds: Set<string>): void {
-    // MMKV appends, so only erasing the file makes a deleted note unreadable.
-    if (Array.from(backedUpIds).some(id => !noteIds.has(id))) {
-      backupStore.erase();
+  function retryRead(store: KeyValueStore): Note[] {
+    const json = readList(store);
+    const list = parseNoteList(json);
+    if (list.isDamaged || list.unreadableEntries.length > 0) {
+      damagedJsons.add(json);
     }
-    backedUpIds = noteIds;
-    writeList(backupStore, json);
+    return selectNewerNotes(list.notes, loadedNotes);
+  }
+
+  function saveDamagedLists(): void {
+    for (const json of Array.from(damagedJsons)) {
+      writeVersionedJson(appStore, findUnusedDamagedKey(appStore), json);
+      damagedJsons.delete(json);
+    }
+  }
+
+  /** Returns false if the store rejected the write, or has not been read. */
+  function writeList(
+    store: KeyValueStore,
+    json: string,
+    shouldErase: boolean,
+  ): boolean {
+    if (unreadStores.has(store)) {
+      return false;
+    }
+    try {
+      saveDamagedLists();
+      if (shouldErase) {
+        store.erase();
+      }
+      writeVersionedJson(store, NOTES_KEY, json);
+      return true;
+    } catch {
+      return false;
+    }
   }
 
   return {
     loadedNotes,
     wasRecovered: damagedJsons.size > 0 || recoveredNotes.length > 0,
-    needsWrite: !areListsEqual || main.isDamaged,
-    // The backup is touched only after the main write, so one whole list exists at every moment.
+    needsWrite: !areListsEqual || main.isDamaged || unreadStores.size > 0,
+    retryFailedReads: () => Array.from(unreadStores).flatMap(retryRead),
+
+    // A store is erased only while the other holds the whole new list.
     writeNotes(notes) {
       const json = serializeNoteList(notes, unreadableEntries);
-      if (!attemptWrite(() => writeMainList(json))) {
+      const noteIds = collectIds(notes);
+      // MMKV appends, so only erasing a file makes a deleted note unreadable.
+      const hasDeletion = Array.from(storedIds).some(id => !noteIds.has(id));
+      if (!writeList(mainStore, json, false)) {
         return 'failed';
       }
-      return attemptWrite(() => writeBackupList(json, collectIds(notes)))
-        ? 'written'
-        : 'backupFailed';
+      const isComplete =
+        writeList(backupStore, json, hasDeletion) &&
+        (!hasDeletion || writeList(mainStore, json, true));
+      storedIds = isComplete ? noteIds : new Set([...storedIds, ...noteIds]);
+      return isComplete ? 'written' : 'incomplete';
     },
   };
 }
@@ -102,19 +150,4 @@ function findUnusedDamagedKey(store: KeyValueStore): string {
     copyNumber += 1;
   }
   return DAMAGED_NOTES_KEY_PREFIX + copyNumber;
-}
-
-function writeList(store: KeyValueStore, json: string): void {
-  store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
-  store.setString(NOTES_KEY, json);
-}
-
-/** Returns false if the store rejected the write. */
-function attemptWrite(write: () => void): boolean {
-  try {
-    write();
-    return true;
-  } catch {
-    return false;
-  }
 }

@@ -38,7 +38,7 @@ export function createNotesService({
   stores,
   lifecycle,
 }: Pick<PlatformServices, 'stores' | 'lifecycle'>): NotesService {
-  const repository = openNoteRepository(stores.app, stores.notesBackup);
+  const repository = openNoteRepository(stores);
   const notesById = new Map(
     repository.loadedNotes.map(note => [note.id, note]),
   );
@@ -56,6 +56,12 @@ export function createNotesService({
   function writeNotes(): void {
     clearTimeout(saveTimer);
     clearTimeout(deadlineTimer);
+    for (const note of repository.retryFailedReads()) {
+      const currentNote = notesById.get(note.id);
+      if (!currentNote || note.updatedAt > currentNote.updatedAt) {
+        notesById.set(note.id, note);
+      }
+    }
     const sortedNotes = sortByLastEdit(notesById.values());
     const result = repository.writeNotes(sortedNotes);
     deadlineTimer =
@@ -83,6 +89,7 @@ export function createNotesService({
   }
 
   function startUndoPeriod(note: Note): void {
+    endUndoPeriod(note.id);
     restorableNotes.setValue([...restorableNotes.getValue(), note]);
     undoTimers.set(
       note.id,
@@ -114,6 +121,10 @@ export function createNotesService({
     dismissRecoveryNotice: () => hasRecoveryNotice.setValue(false),
     getNote: noteId => notesById.get(noteId) ?? null,
     setBody(noteId, body) {
+      // Undo would replace the new text with the deleted one.
+      if (undoTimers.has(noteId)) {
+        endUndoPeriod(noteId);
+      }
       const now = new Date().toISOString();
       if (isBlankText(body)) {
         notesById.delete(noteId);

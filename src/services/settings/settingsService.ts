@@ -8,10 +8,9 @@ import {
   type SettingName,
   type Settings,
 } from '../../engine/settings';
-import { FORMAT_VERSION_KEY, type KeyValueStore } from '../../engine/storage';
+import type { KeyValueStore } from '../../engine/storage';
 import { createObservable, type Observable } from '../observable';
-
-const FORMAT_VERSION = '1';
+import { writeVersionedJson } from '../versionedStore';
 
 /** Both methods throw if the store rejects a write. */
 export interface SettingsService {
@@ -33,8 +32,7 @@ export function createSettingsService(
   const settings = createObservable(readSettings(store, isValidSetting));
 
   function writeValue(key: string, value: unknown): void {
-    store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
-    store.setString(key, JSON.stringify(value));
+    writeVersionedJson(store, key, JSON.stringify(value));
   }
 
   return {

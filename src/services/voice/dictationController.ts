@@ -1,5 +1,6 @@
 import type { VoiceLanguage } from '../../engine/settings';
 import { createCommandOutput } from '../../engine/state/commandOutput';
+import { readJson } from '../../engine/storage';
 import { serializeTranscript } from '../../engine/voice/transcriptFile';
 import {
   createVoiceSession,
@@ -9,6 +10,7 @@ import type { VoiceActionName } from '../../engine/voice/voiceView';
 import { createObservable, type Observable } from '../observable';
 import type { DictationService, PlatformServices } from '../platform';
 import { createTimerHost } from '../timerHost';
+import { writeVersionedJson } from '../versionedStore';
 import { connectSpeech } from './speechAdapter';
 
 const NOTICE_KEY = 'hasSeenVoiceNotice';
@@ -30,7 +32,7 @@ export function createDictationController(
   { stores, inputMethod, lifecycle }: PlatformServices,
 ): DictationController {
   const output = createCommandOutput();
-  let hasSeenNotice = stores.app.getString(NOTICE_KEY) !== null;
+  let hasSeenNotice = readJson(stores.app, NOTICE_KEY) === true;
   const session = createVoiceSession({
     output,
     hasSeenNotice: () => hasSeenNotice,
@@ -64,7 +66,7 @@ export function createDictationController(
   function saveNoticeAcceptance(): void {
     hasSeenNotice = true;
     try {
-      stores.app.setString(NOTICE_KEY, 'true');
+      writeVersionedJson(stores.app, NOTICE_KEY, 'true');
     } catch {
       // The notice shows again after the next launch.
     }

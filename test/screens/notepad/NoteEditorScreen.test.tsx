@@ -32,7 +32,7 @@ it('discards a blank note on leaving', async () => {
 it('saves on leaving, before the autosave delay', async () => {
   const device = await writeNewNote('ᱡᱚᱦᱟᱨ');
   await pressButton('Back');
-  expect(device.stores.app.getString('notes')).toContain('ᱡᱚᱦᱟᱨ');
+  expect(device.stores.notes.getString('notes')).toContain('ᱡᱚᱦᱟᱨ');
 });
 
 it('copies the text', async () => {
@@ -56,10 +56,10 @@ it('shows a notice at the character limit', async () => {
 
 it('shows a failed save until Retry succeeds', async () => {
   const device = await writeNewNote('ᱡᱚᱦᱟᱨ');
-  device.stores.app.isFull = true;
+  device.stores.notes.isFull = true;
   act(() => jest.advanceTimersByTime(1000));
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
-  device.stores.app.isFull = false;
+  device.stores.notes.isFull = false;
   await pressButton('Retry');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
@@ -69,13 +69,13 @@ it('keeps the note if Delete is cancelled', async () => {
   await pressButton(/^Class 3/);
   await pressButton('Delete');
   await pressButton('Cancel');
-  expect(device.stores.app.getString('notes')).toContain('Class 3');
+  expect(device.stores.notes.getString('notes')).toContain('Class 3');
 });
 
 it('does not change the date of a note that is only read', async () => {
   const device = await openNotepad();
-  const storedJson = device.stores.app.getString('notes');
+  const storedJson = device.stores.notes.getString('notes');
   await pressButton(/^Class 3/);
   await pressButton('Back');
-  expect(device.stores.app.getString('notes')).toBe(storedJson);
+  expect(device.stores.notes.getString('notes')).toBe(storedJson);
 });

@@ -8,7 +8,7 @@ export async function openNotepad(mainJson?) {
   const device = await renderApp(
     createFakeDevice({
       storedValues: {
-        app: { notes: mainJson ?? notes },
+        notes: { notes: mainJson ?? notes },
         notesBackup: { notes },
       },
     }),

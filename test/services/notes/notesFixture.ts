@@ -10,7 +10,7 @@ export function startNotes(mainJson?, backupJson = mainJson) {
   const toValues = json => (typeof json === 'string' ? { notes: json } : {});
   const device = createFakeDevice({
     storedValues: {
-      app: toValues(mainJson),
+      notes: toValues(mainJson),
       notesBackup: toValues(backupJson),
     },
   });
@@ -27,8 +27,9 @@ export function getBodies(service) {
 
 /** Returns the bodies that a restart would show if the app were killed now. */
 export function getBodiesAfterRestart(device) {
-  const { app, notesBackup } = device.stores;
+  const { notes, notesBackup } = device.stores;
   return getBodies(
-    startNotes(app.getString('notes'), notesBackup.getString('notes')).service,
+    startNotes(notes.getString('notes'), notesBackup.getString('notes'))
+      .service,
   );
 }

@@ -44,11 +44,11 @@ describe('autosave', () => {
   });
 
   it('writes nothing while nothing has changed', () => {
-    const { app, service } = startNotes(THREE_NOTES_JSON);
-    const writeCount = app.writeLog.length;
+    const { notes, service } = startNotes(THREE_NOTES_JSON);
+    const writeCount = notes.writeLog.length;
     service.saveChanges();
     jest.runAllTimers();
-    expect(app.writeLog).toHaveLength(writeCount);
+    expect(notes.writeLog).toHaveLength(writeCount);
   });
 
   it('reports pending until the write', () => {
@@ -125,19 +125,26 @@ describe('deleting', () => {
     expect(getBodies(service)).toEqual(['unsaved']);
   });
 
-  it('leaves no deleted text in the backup file', () => {
-    const { notesBackup, service } = startNotes(THREE_NOTES_JSON);
-    service.deleteNote('b');
-    const fileContents = JSON.stringify(notesBackup.writeLog);
-    expect(fileContents).toContain('first');
-    expect(fileContents).not.toContain('second');
+  it('offers one Undo for a note that is discarded twice', () => {
+    const { service } = startNotes(THREE_NOTES_JSON);
+    const note = service.getNote('a');
+    service.startUndoPeriod(note);
+    service.startUndoPeriod(note);
+    expect(service.restorableNotes.getValue()).toEqual([note]);
+  });
+
+  it('withdraws Undo once the note has new text', () => {
+    const { service } = startNotes(THREE_NOTES_JSON);
+    service.deleteNote('a');
+    service.setBody('a', 'new');
+    expect(service.restorableNotes.getValue()).toEqual([]);
   });
 });
 
 describe('a full disk', () => {
   function startWithFailedWrite() {
     const context = startNotes(THREE_NOTES_JSON);
-    context.app.isFull = true;
+    context.notes.isFull = true;
     context.service.setBody('d', 'new');
     context.service.saveChanges();
     return context;
@@ -156,9 +163,9 @@ describe('a full disk', () => {
   });
 
   it('retries until a write succeeds', () => {
-    const { app, device, service } = startWithFailedWrite();
+    const { notes, device, service } = startWithFailedWrite();
     jest.advanceTimersByTime(60_000);
-    app.isFull = false;
+    notes.isFull = false;
     jest.advanceTimersByTime(5000);
     expect(service.saveStatus.getValue()).toBe('saved');
     expect(getBodiesAfterRestart(device)).toContain('new');
@@ -171,13 +178,13 @@ describe('a full disk', () => {
   });
 
   it('reports saved, and retries, if only the backup fails', () => {
-    const { app, notesBackup, service } = startNotes();
+    const { notes, notesBackup, service } = startNotes();
     notesBackup.isFull = true;
     service.setBody('a', 'new');
     service.saveChanges();
     expect(service.saveStatus.getValue()).toBe('saved');
     notesBackup.isFull = false;
     jest.runAllTimers();
-    expect(notesBackup.getString('notes')).toBe(app.getString('notes'));
+    expect(notesBackup.getString('notes')).toBe(notes.getString('notes'));
   });
 });
