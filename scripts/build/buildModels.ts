@@ -1,7 +1,8 @@
 import path from 'node:path';
+import { MODEL_NAMES } from '../../src/engine/prediction/modelFormat';
 import { compileModel } from '../words/compileModel';
 import { readEditedWords } from '../words/wordEdits';
-import { LANGUAGE_NAMES, readNestedCounts } from '../words/wordTables';
+import { readNestedCounts } from '../words/wordTables';
 import { writeOutputFile } from './writeOutputFile';
 
 export function buildModels(outputDirectory: string): void {
@@ -13,7 +14,7 @@ export function buildModels(outputDirectory: string): void {
         script === 'olchiki' ? readNestedCounts(script, 'suffixes') : new Map(),
     };
     writeOutputFile(
-      path.join(outputDirectory, 'models', `${LANGUAGE_NAMES[script]}.bin`),
+      path.join(outputDirectory, 'models', `${MODEL_NAMES[script]}.bin`),
       new Uint8Array(compileModel(tables, script)),
     );
   }

@@ -1,15 +1,12 @@
 /** Reads and writes the tables in dict/. dict/README.md describes their columns. */
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { MODEL_NAMES } from '../../src/engine/prediction/modelFormat';
 import type { Script } from '../../src/language/lexicon';
+import { readTable } from '../dictionary/readTable';
 
 const DICT_DIRECTORY = path.resolve(__dirname, '../../dict');
 const SIGNIFICANT_DIGIT_COUNT = 3;
-
-export const LANGUAGE_NAMES: Record<Script, string> = {
-  olchiki: 'santali',
-  latin: 'english',
-};
 
 /** The successor that holds the count which a context passes to its back-off. */
 export const BACKOFF_WORD = '*';
@@ -49,19 +46,12 @@ export function sumValues(values: Iterable<number>): number {
 }
 
 export function getTablePath(script: Script, tableName: string): string {
-  return path.join(
-    DICT_DIRECTORY,
-    `${LANGUAGE_NAMES[script]}_${tableName}.tsv`,
-  );
+  return path.join(DICT_DIRECTORY, `${MODEL_NAMES[script]}_${tableName}.tsv`);
 }
 
 /** Returns the cells of each line after the header. */
 export function readRows(script: Script, tableName: string): string[][] {
-  return readFileSync(getTablePath(script, tableName), 'utf8')
-    .split(/\r?\n/)
-    .slice(1)
-    .filter(line => line.trim() !== '')
-    .map(line => line.split('\t'));
+  return readTable(getTablePath(script, tableName)).map(Object.values);
 }
 
 export function readCounts(script: Script, tableName: string): Counts {

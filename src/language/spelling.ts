@@ -9,11 +9,15 @@ import {
 
 export type WordFrequencies = Pick<Lexicon, 'getFrequency'>;
 
-const NONSTANDARD_CHARACTER =
-  /[-.:~|।॥ᱸ’\u00a0\u00ad\u200b-\u200f\u202f\u2060\ufeff]/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+/** Zero-width and direction characters, as the inside of a character class. */
+export const INVISIBLE_RANGES = '\\u00ad\\u200b-\\u200f\\u2060\\ufeff';
+
+const NONSTANDARD_CHARACTER = new RegExp(
+  `[-.:~|।॥ᱸ’\\u00a0\\u202f${INVISIBLE_RANGES}]`,
+);
+const INVISIBLE_CHARACTERS = new RegExp(`[${INVISIBLE_RANGES}]`, 'g');
 const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
-const IGNORED_IN_SEARCH = /[-.:~|।॥ᱸ-᱿'’\u00ad\u200b-\u200f\u2060\ufeff]+/g;
+const IGNORED_IN_SEARCH = new RegExp(`[-.:~|।॥ᱸ-᱿'’${INVISIBLE_RANGES}]+`, 'g');
 
 /**
  * Returns the clean spelling of `text`: marks for their ASCII substitutes, ᱾

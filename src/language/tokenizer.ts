@@ -11,7 +11,9 @@ export interface Token {
 export const MAX_WORD_LENGTH = 32;
 
 const OL_CHIKI_WORD = '[ᱚ-ᱷ][ᱚ-ᱽ]*';
-const LATIN_LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ]';
+/** The inside of a character class. */
+export const LATIN_LETTER_RANGES = 'A-Za-zÀ-ÖØ-öø-ɏ';
+const LATIN_LETTER = `[${LATIN_LETTER_RANGES}]`;
 const LATIN_WORD = `${LATIN_LETTER}+(?:'${LATIN_LETTER}+)*`;
 const SENTENCE_END = '[᱾᱿.?!\\n]';
 const PUNCTUATION = `[-–—,;:…"“”‘'()[\\]ᱸ-ᱽ]`;
@@ -33,6 +35,7 @@ const CODE_OR_ADDRESS = new RegExp(
 export function tokenize(text: string, frequencies?: WordFrequencies): Token[] {
   const tokens: Token[] = [];
   for (const run of text.match(/[\S\ufeff]+|\n/g) ?? []) {
+    // Most runs are one clean word. Only ᱸ can need normalizing inside one.
     if (isWord(run) && !run.includes('ᱸ')) {
       tokens.push({ kind: 'word', text: run });
     } else if (run === '\n') {
@@ -85,11 +88,8 @@ export function getWordScript(word: string): Script {
 }
 
 /** Returns the words of `text` in their clean spelling and typed case. */
-export function extractWords(
-  text: string,
-  frequencies?: WordFrequencies,
-): string[] {
-  return tokenize(text, frequencies)
+export function extractWords(text: string): string[] {
+  return tokenize(text)
     .filter(token => token.kind === 'word')
     .map(token => token.text);
 }

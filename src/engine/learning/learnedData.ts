@@ -23,6 +23,8 @@ export class LearnedData {
   private readonly store: KeyValueStore;
   private readonly settingsStore: KeyValueStore;
   private clearCounter: number;
+  /** False while the store is new, cleared or of another format. */
+  private isStoreCurrent = false;
   /** Removed words that the store may still hold. */
   private readonly wordsToPurge = new Set<string>();
 
@@ -77,12 +79,23 @@ export class LearnedData {
   }
 
   private openTables(): void {
-    if (!this.hasCurrentHeader()) {
-      this.eraseStore();
+    const { store } = this;
+    this.isStoreCurrent = this.hasCurrentHeader();
+    if (!this.isStoreCurrent) {
+      try {
+        store.erase();
+      } catch {
+        // The first save erases again, and until then the store reads as empty.
+      }
     }
-    this.words = new LearnedWords(this.store);
-    this.bigrams = new LearnedBigrams(this.store);
-    this.removedWords = new RemovedWords(this.store);
+    const currentStore: KeyValueStore = {
+      ...store,
+      getString: key => (this.isStoreCurrent ? store.getString(key) : null),
+      getBytes: key => (this.isStoreCurrent ? store.getBytes(key) : null),
+    };
+    this.words = new LearnedWords(currentStore);
+    this.bigrams = new LearnedBigrams(currentStore);
+    this.removedWords = new RemovedWords(currentStore);
   }
 
   private hasCurrentHeader(): boolean {
@@ -92,23 +105,18 @@ export class LearnedData {
     );
   }
 
-  private eraseStore(): void {
-    try {
-      this.store.erase();
-    } catch {
-      // The header stays outdated, so the next start erases again.
-    }
-  }
-
-  private writeHeader(): void {
+  /** Replaces the store's file with one that holds only the header. */
+  private resetStore(): void {
+    this.store.erase();
     this.store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
     this.store.setString(CLEAR_COUNTER_KEY, String(this.clearCounter));
+    this.isStoreCurrent = true;
   }
 
   private writeBatch(timeSeconds: number): void {
     const { words, bigrams, wordsToPurge } = this;
     if (!this.hasCurrentHeader()) {
-      this.writeHeader();
+      this.resetStore();
     }
     if (wordsToPurge.size > 0) {
       this.removedWords.save();
@@ -116,10 +124,10 @@ export class LearnedData {
       bigrams.removeWords(wordsToPurge, Infinity);
     }
     const eviction = words.table.evictRows(MAX_WORD_COUNT);
-    bigrams.table.evictRows(MAX_BIGRAM_COUNT);
     if (eviction.keys.size > 0) {
       bigrams.removeWords(eviction.keys, eviction.lastUsed);
     }
+    bigrams.table.evictRows(MAX_BIGRAM_COUNT);
     words.table.save(timeSeconds);
     bigrams.table.save(timeSeconds);
     if (wordsToPurge.size > 0) {
@@ -135,8 +143,7 @@ export class LearnedData {
     tables.forEach(table => table.unloadShards(0));
     const keys = tables.flatMap(table => table.getStoreKeys());
     const values = keys.map(key => this.store.getBytes(key));
-    this.store.erase();
-    this.writeHeader();
+    this.resetStore();
     this.removedWords.save();
     values.forEach(
       (bytes, index) => bytes && this.store.setBytes(keys[index], bytes),

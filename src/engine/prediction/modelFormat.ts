@@ -1,6 +1,12 @@
 /** The binary language model. docs/prediction.md describes each section. */
 import type { Script } from '../../language/lexicon';
 import { MUCAAD } from '../../language/olChiki';
+import type { ModelName } from '../protocol';
+
+export const MODEL_NAMES: Record<Script, ModelName> = {
+  olchiki: 'santali',
+  latin: 'english',
+};
 
 /** "SKM" and the format version, 1, as little-endian bytes. */
 const MAGIC_NUMBER = 0x014d4b53;

@@ -3,11 +3,11 @@ import { normalizeSpelling } from '../../language/spelling';
 import { getWordScript } from '../../language/tokenizer';
 import { CommitDetector } from '../learning/commitDetector';
 import { LearnedData } from '../learning/learnedData';
-import type { EngineHost, ModelName } from '../protocol';
+import type { EngineHost } from '../protocol';
 import { findCandidates, findCompletions } from './candidates';
 import { LanguageModel } from './languageModel';
 import { applyTypedCase, getCaseMask } from './letterCase';
-import { isSentenceStart } from './modelFormat';
+import { isSentenceStart, MODEL_NAMES } from './modelFormat';
 import { Ranker } from './ranker';
 import {
   getContextText,
@@ -18,11 +18,6 @@ import {
 import type { KeyNeighbours, Prediction, Predictor } from './types';
 import { Vocabulary } from './vocabulary';
 
-const MODEL_NAMES: Record<Script, ModelName> = {
-  olchiki: 'santali',
-  latin: 'english',
-};
-
 /** Models and learned tables load on first use. */
 export function createPredictor(host: EngineHost): Predictor {
   const learned = new LearnedData(host);
@@ -31,7 +26,7 @@ export function createPredictor(host: EngineHost): Predictor {
     getFrequency: (word: string) => getVocabulary('olchiki').getFrequency(word),
   };
   const commitDetector = new CommitDetector(santaliFrequencies, learnWord);
-  /** Reused for each letter of a word. Null after learned data changes. */
+  /** Reused for each letter of a word. Null after learned data or the field changes. */
   let lastRanker: { text: string; ranker: Ranker } | null = null;
 
   function getVocabulary(script: Script): Vocabulary {
@@ -131,7 +126,10 @@ export function createPredictor(host: EngineHost): Predictor {
       learned.applyClearRequest();
       lastRanker = null;
     },
-    finishField: () => commitDetector.commitDeferredWords(),
+    finishField() {
+      commitDetector.commitDeferredWords();
+      lastRanker = null;
+    },
     hasUnsavedChanges: () => learned.hasUnsavedChanges,
     save(timeMs) {
       learned.save(timeMs);

@@ -1,6 +1,7 @@
 /** Reads the words at the cursor. Only the last few runs of text are examined. */
 import type { Script } from '../../language/lexicon';
 import {
+  INVISIBLE_RANGES,
   normalizeSpelling,
   type WordFrequencies,
 } from '../../language/spelling';
@@ -8,6 +9,7 @@ import {
   getWordScript,
   isCodeOrAddress,
   isWord,
+  LATIN_LETTER_RANGES,
   MAX_WORD_LENGTH,
   tokenize,
   type Token,
@@ -18,8 +20,8 @@ import { SENTENCE_STARTS } from './modelFormat';
 const CONTEXT_RUN_COUNT = 3;
 
 const WORD_CHARACTERS: Record<Script, RegExp> = {
-  olchiki: /[-.:~ᱚ-ᱽ\u00ad\u200b-\u200f\u2060\ufeff]/,
-  latin: /['’A-Za-zÀ-ÖØ-öø-ɏ\u00ad\u200b-\u200f\u2060\ufeff]/,
+  olchiki: new RegExp(`[-.:~ᱚ-ᱽ${INVISIBLE_RANGES}]`),
+  latin: new RegExp(`['’${LATIN_LETTER_RANGES}${INVISIBLE_RANGES}]`),
 };
 
 export interface UnfinishedWord {

@@ -220,6 +220,18 @@ describe('clearing', () => {
     expect(fixture.stores.learning.writeLog).toEqual([]);
   });
 
+  it('does not bring the words back when the first erase fails', () => {
+    learnAndSave(NEW_WORD);
+    requestClear();
+    jest.spyOn(fixture.stores.learning, 'erase').mockImplementationOnce(() => {
+      throw new Error('The file is locked');
+    });
+    fixture.restart();
+    expect(fixture.getCandidates('ᱬ')).not.toContain(NEW_WORD);
+    learnAndSave(OTHER_WORD);
+    expect(readStoreFile(fixture.stores.learning)).not.toContain(NEW_WORD);
+  });
+
   it('keeps the words that are learned afterwards', () => {
     requestClear();
     learnAndSave(NEW_WORD);

@@ -1,5 +1,6 @@
+import { loadBuiltModel } from '../../../dev/headless/driver/builtModels';
 import { compileModel } from '../../../scripts/words/compileModel';
-import { createPredictorFixture, loadBuiltModel } from './predictorFixture';
+import { createPredictorFixture } from './predictorFixture';
 
 const { predictor, getCandidates } = createPredictorFixture();
 

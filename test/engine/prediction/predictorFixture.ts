@@ -1,15 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { createMemoryStore } from '../../../dev/fakes/memoryStore';
+import { loadBuiltModel } from '../../../dev/headless/driver/builtModels';
 import { createPredictor } from '../../../src/engine/prediction/predictor';
 import { hasOlChiki, LETTERS } from '../../../src/language/olChiki';
-
-const MODEL_DIRECTORY = path.resolve(__dirname, '../../../build/models');
-
-export function loadBuiltModel(name) {
-  return new Uint8Array(readFileSync(path.join(MODEL_DIRECTORY, `${name}.bin`)))
-    .buffer;
-}
 
 /** A predictor on memory stores, driven as the engine drives it. */
 export function createPredictorFixture(loadModel = loadBuiltModel) {
