@@ -25,7 +25,7 @@ export type Settings = {
 export type UiLanguage = Settings['uiLanguage'];
 export type VoiceLanguage = Settings['voiceLanguage'];
 
-export const SETTING_NAMES = Object.keys(SETTING_OPTIONS) as SettingName[];
+const SETTING_NAMES = Object.keys(SETTING_OPTIONS) as SettingName[];
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',

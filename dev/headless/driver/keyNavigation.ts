@@ -36,7 +36,12 @@ function getRoutes(language: InputLanguage): KeyRoute[] {
         needsNextKeyboardKey: false,
       })
         .flat()
-        .flatMap(key => (key.type === 'character' ? [{ page, key }] : [])),
+        .flatMap(key =>
+          // Email and URL fields replace the comma and ᱾ on the letters page.
+          key.type === 'character' && !(key.isAuxiliary && page === 'letters')
+            ? [{ page, key }]
+            : [],
+        ),
     );
   routesByLanguage.set(language, routes);
   return routes;
@@ -121,11 +126,9 @@ function showRoute(actions: TouchActions, text: string): KeyRoute | null {
   const currentLanguage = readLanguage(actions);
   const otherLanguage = hasOlChiki(text) ? 'olchiki' : 'english';
   for (const language of [currentLanguage, otherLanguage] as const) {
-    // Email and URL fields replace the comma and ᱾ on the letters page.
     const routes = getRoutes(language);
     const route =
-      routes.find(({ key }) => key.text === text && !key.isAuxiliary) ??
-      routes.find(({ key, page }) => key.text === text && page !== 'letters') ??
+      routes.find(({ key }) => key.text === text) ??
       routes.find(({ key }) => key.variants.includes(text));
     if (route) {
       selectLanguage(actions, language);

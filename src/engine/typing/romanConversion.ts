@@ -15,11 +15,13 @@ export function continuesRomanWord(
   state: KeyboardState,
   text: string,
 ): boolean {
+  const { textBefore } = state.mirror.snapshot;
   return (
     state.language === 'roman' &&
     state.typedLetterCount > 0 &&
     WORD_PUNCTUATION.includes(text) &&
-    !closesQuotation(state.mirror.snapshot.textBefore, text)
+    !textBefore.endsWith(text) &&
+    !closesQuotation(textBefore, text)
   );
 }
 

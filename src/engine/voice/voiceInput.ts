@@ -31,7 +31,7 @@ export type VoiceAction =
   | { name: VoiceActionName }
   | { name: 'selectLanguage'; language: VoiceLanguage };
 
-export interface VoiceInputOptions {
+interface VoiceInputOptions {
   output: CommandOutput;
   getPreferences(): PreferenceStore;
   getSettings(): Settings;

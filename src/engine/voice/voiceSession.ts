@@ -18,7 +18,7 @@ const LANGUAGE_TAGS: Record<VoiceLanguage, string[]> = {
   or: ['or-IN'],
 };
 
-export type VoicePhase =
+type VoicePhase =
   | 'idle'
   | 'checking'
   | 'notice'
@@ -38,7 +38,7 @@ export interface VoiceState {
   isApproximate: boolean;
 }
 
-export interface VoiceSessionOptions {
+interface VoiceSessionOptions {
   output: CommandOutput;
   hasSeenNotice(): boolean;
   onNoticeAccepted(): void;
@@ -47,7 +47,7 @@ export interface VoiceSessionOptions {
 }
 
 /** The recognition state machine of the keyboard's panel and the app's dictation screen. */
-export interface VoiceSession {
+interface VoiceSession {
   /** The object is replaced on every change. */
   getState(): VoiceState;
   start(language: VoiceLanguage): void;

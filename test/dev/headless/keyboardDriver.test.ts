@@ -5,7 +5,8 @@ import {
 } from '../../../dev/headless/fieldPresets';
 
 const FIELD_KINDS = Object.keys(FIELD_PRESETS) as FieldKind[];
-const MIXED_TEXT = 'ᱢᱮᱱᱟᱜᱼᱟ ᱾ hi. I\'m OK, É ᱑᱒ 34 ₹5 "a" (ᱠᱟ.ᱢᱤ) a@b 👍🏽🇮🇳 ᱚ?';
+const MIXED_TEXT =
+  'ᱢᱮᱱᱟᱜᱼᱟ ᱾ hi. I\'m OK, É ᱑᱒ 34 ₹5 "a" (ᱠᱟ.ᱢᱤ) a@b 👍🏽🇮🇳 ᱚ? ।';
 
 test.each(['olchiki', 'english'] as const)(
   'from %s, typeText types mixed text exactly',
