@@ -25,7 +25,7 @@ const COUNT_TABLE = 'corpus/english/word_counts.tsv';
 /** The count table's part of each frequency. The sentences give the rest. */
 const COUNT_TABLE_SHARE = 0.3;
 const INDIAN_NAME_SHARE = 1 / MILLION;
-const MAX_BIGRAM_COUNT = 110000;
+const MAX_BIGRAM_COUNT = 80000;
 
 /** Tatoeba's stock characters. */
 const INFLATED_NAMES =

@@ -20,6 +20,8 @@ const WORD_DISCOUNT = 0.8;
 const ENDING_DISCOUNT = 0.95;
 /** Added to each row's back-off, so that a rare word relies on its ending. */
 const BACKOFF_PRIOR_COUNT = 2;
+/** A row takes as many bytes in the model as this many bigrams, and must gain as much. */
+const ROW_COST = 5;
 const MIN_ENDING_SUCCESSOR_COUNT = 200;
 /** A row's total grows with the root of its evidence, so that the user's bigrams still count. */
 const TOTAL_SCALE = 10;
@@ -135,5 +137,15 @@ function pruneRows(
     row.set(BACKOFF_WORD, (row.get(BACKOFF_WORD) ?? 0) + (row.get(word) ?? 0));
     row.delete(word);
   }
-  rows.forEach((row, context) => row.size === 1 && rows.delete(context));
+  const keptBigrams = bigrams.slice(0, maxBigramCount);
+  const minGain = keptBigrams[keptBigrams.length - 1].gain;
+  const rowGains = new Map<Counts, number>();
+  for (const { row, gain } of keptBigrams) {
+    rowGains.set(row, (rowGains.get(row) ?? 0) + gain - minGain);
+  }
+  rows.forEach((row, context) => {
+    if ((rowGains.get(row) ?? 0) <= ROW_COST * minGain) {
+      rows.delete(context);
+    }
+  });
 }

@@ -40,6 +40,14 @@ export interface CorrectedPrefix {
   weight: number;
 }
 
+interface Search {
+  typedPrefix: string;
+  script: Script;
+  lexicon: Lexicon;
+  keyNeighbours: KeyNeighbours;
+  matches: CorrectedPrefix[];
+}
+
 /**
  * Returns the prefixes in `lexicon` that `typedPrefix` may stand for, most
  * likely first. Each differs from it by one slip, or by omitted marks and at
@@ -51,60 +59,71 @@ export function findCorrectedPrefixes(
   lexicon: Lexicon,
   keyNeighbours: KeyNeighbours,
 ): CorrectedPrefix[] {
-  const corrections: CorrectedPrefix[] = [];
-  const allowsSlips = typedPrefix.length >= MIN_SLIP_PREFIX_LENGTH;
+  const search: Search = {
+    typedPrefix,
+    script,
+    lexicon,
+    keyNeighbours,
+    matches: [],
+  };
+  extendPrefix(search, '', 0, 1);
+  return search.matches
+    .filter(match => match.weight < 1)
+    .sort((first, second) => second.weight - first.weight);
+}
 
-  function extendPrefix(
-    prefix: string,
-    position: number,
-    weight: number,
-    hasSubstitution: boolean,
-  ): void {
-    if (!lexicon.hasPrefix(prefix)) {
-      return;
-    }
-    if (position === typedPrefix.length) {
-      corrections.push({ prefix, weight });
-      return;
-    }
-    const character = typedPrefix[position];
-    const next = position + 1;
-    extendPrefix(prefix + character, next, weight, hasSubstitution);
-    if (weight <= SLIP_WEIGHT) {
-      return;
-    }
-    const marks =
-      script === 'latin' ? "'" : MARKS_BY_LETTER.get(prefix.slice(-1)) ?? '';
-    for (const mark of marks) {
-      const markWeight = Math.min(weight, OMITTED_MARK_WEIGHT);
+/**
+ * Continues `prefix`, which stands for the first `position` typed characters and
+ * has the `weight` of its least likely error. It is not a closure: a recursive
+ * closure is a reference cycle, which QuickJS frees late.
+ */
+function extendPrefix(
+  search: Search,
+  prefix: string,
+  position: number,
+  weight: number,
+): void {
+  const { typedPrefix } = search;
+  if (!search.lexicon.hasPrefix(prefix)) {
+    return;
+  }
+  if (position === typedPrefix.length) {
+    search.matches.push({ prefix, weight });
+    return;
+  }
+  const character = typedPrefix[position];
+  const next = position + 1;
+  extendPrefix(search, prefix + character, next, weight);
+  if (weight === SLIP_WEIGHT) {
+    return;
+  }
+  const marks =
+    search.script === 'latin'
+      ? "'"
+      : MARKS_BY_LETTER.get(prefix.slice(-1)) ?? '';
+  for (const mark of marks) {
+    extendPrefix(
+      search,
+      prefix + mark + character,
+      next,
+      Math.min(weight, OMITTED_MARK_WEIGHT),
+    );
+  }
+  const confusedLetter = CONFUSABLE_LETTERS[character];
+  if (confusedLetter && weight > CONFUSED_LETTER_WEIGHT) {
+    extendPrefix(search, prefix + confusedLetter, next, CONFUSED_LETTER_WEIGHT);
+  }
+  if (weight === 1 && typedPrefix.length >= MIN_SLIP_PREFIX_LENGTH) {
+    if (next < typedPrefix.length && typedPrefix[next] !== character) {
       extendPrefix(
-        prefix + mark + character,
-        next,
-        markWeight,
-        hasSubstitution,
+        search,
+        prefix + typedPrefix[next] + character,
+        next + 1,
+        SLIP_WEIGHT,
       );
     }
-    const confusedLetter = CONFUSABLE_LETTERS[character];
-    if (confusedLetter && !hasSubstitution) {
-      extendPrefix(prefix + confusedLetter, next, CONFUSED_LETTER_WEIGHT, true);
-    }
-    if (weight === 1 && allowsSlips) {
-      if (next < typedPrefix.length && typedPrefix[next] !== character) {
-        extendPrefix(
-          prefix + typedPrefix[next] + character,
-          next + 1,
-          SLIP_WEIGHT,
-          true,
-        );
-      }
-      for (const neighbour of keyNeighbours.get(character) ?? '') {
-        extendPrefix(prefix + neighbour, next, SLIP_WEIGHT, true);
-      }
+    for (const neighbour of search.keyNeighbours.get(character) ?? '') {
+      extendPrefix(search, prefix + neighbour, next, SLIP_WEIGHT);
     }
   }
-
-  extendPrefix('', 0, 1, false);
-  return corrections
-    .filter(correction => correction.weight < 1)
-    .sort((first, second) => second.weight - first.weight);
 }
