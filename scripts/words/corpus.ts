@@ -6,7 +6,7 @@ import type { Script } from '../../src/language/lexicon';
 import type { WordFrequencies } from '../../src/language/spelling';
 import { getWordScript, tokenize } from '../../src/language/tokenizer';
 
-export interface Occurrence {
+interface Occurrence {
   /** Lowercase. */
   word: string;
   previousWord: string | null;

@@ -25,7 +25,7 @@ export interface TableSchema<Column extends string> {
   maxLoadedShardCount: number;
 }
 
-export interface Eviction {
+interface Eviction {
   keys: Set<string>;
   /** The latest `lastUsed` among the removed rows. */
   lastUsed: number;

@@ -35,7 +35,7 @@ const CONFUSABLE_LETTERS: Record<string, string | undefined> = {
   ᱹ: 'ᱺ',
 };
 
-export interface CorrectedPrefix {
+interface CorrectedPrefix {
   prefix: string;
   weight: number;
 }

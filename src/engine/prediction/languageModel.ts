@@ -12,7 +12,7 @@ import { StringTable } from './stringTable';
 import { RangeStream, type WordList, type WordStream } from './wordStream';
 
 /** The successors of one context. */
-export interface BigramRow extends IndexRange {
+interface BigramRow extends IndexRange {
   /** Converts a successor's share to a bigram count. */
   weight: number;
 }
@@ -21,7 +21,7 @@ export interface BigramRow extends IndexRange {
  * The bundled bigram counts of one previous word. A word's count is the sum of
  * its weighted shares in `rows` and its weighted share of all words.
  */
-export interface BigramContext {
+interface BigramContext {
   rows: BigramRow[];
   unigramWeight: number;
   total: number;

@@ -11,7 +11,7 @@ export function getCaseMask(word: string): number {
   return mask >>> 0;
 }
 
-export function applyCaseMask(word: string, mask: number): string {
+function applyCaseMask(word: string, mask: number): string {
   return mask === 0
     ? word
     : word.replace(/./g, (character, index: number) =>

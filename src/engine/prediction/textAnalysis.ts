@@ -24,7 +24,7 @@ const WORD_CHARACTERS: Record<Script, RegExp> = {
   latin: new RegExp(`['’${LATIN_LETTER_RANGES}${INVISIBLE_RANGES}]`),
 };
 
-export interface UnfinishedWord {
+interface UnfinishedWord {
   /** As typed, with any ASCII substitutes. Empty between words. */
   typedText: string;
   /** The clean spelling, in lowercase. */
