@@ -13,7 +13,7 @@ import { getKey, openTab, tapKey } from './phoneActions';
 
 /** A learner who plays lessons in the preview. */
 export interface Learner {
-  /** Waits out the double-tap interval, then presses. */
+  /** Waits for the double-tap interval, then presses. */
   pressButton(name: string): Promise<void>;
   openLesson(lesson: Lesson): Promise<void>;
   skipToQuestions(): Promise<void>;

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const CONFIG_FILE = path.resolve(__dirname, '../preview/vite.config.mts');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): Promise<void>;
 }

@@ -6,20 +6,13 @@ import { readFileSync } from 'node:fs';
 
 import { compileDictionary } from '../../scripts/dictionary/compileDictionary';
 import { readDictionaryTable } from '../../scripts/dictionary/dictionaryTable';
+import { readPathArgument } from '../../scripts/readPathArgument';
 import { loadLexicon } from '../../scripts/words/loadLexicon';
 import { getWordScript, tokenize } from '../../src/language/tokenizer';
 import { createDictionary } from '../../src/services/dictionary/dictionary';
+import { formatShare } from './formatShare';
 
-function formatShare(count: number, total: number): string {
-  return `${((100 * count) / total).toFixed(1)}%`;
-}
-
-function evaluateDictionary(filePath: string | undefined): void {
-  if (!filePath) {
-    throw new Error(
-      'Usage: npm run evaluate:dictionary -- <Santali text file>',
-    );
-  }
+function evaluateDictionary(filePath: string): void {
   const entries = readDictionaryTable();
   const dictionary = createDictionary(compileDictionary(entries));
   const words = tokenize(readFileSync(filePath, 'utf8'), loadLexicon('olchiki'))
@@ -49,10 +42,12 @@ function evaluateDictionary(filePath: string | undefined): void {
       entry.sourceIds.includes('model'),
     ).length,
     runningWords: words.length,
-    coverage: formatShare(matches.length, words.length),
-    coverageAsSpelled: formatShare(directMatches.length, words.length),
-    coverageBySourcedEntries: formatShare(sourcedMatches.length, words.length),
+    coverage: formatShare(matches.length / words.length),
+    coverageAsSpelled: formatShare(directMatches.length / words.length),
+    coverageBySourcedEntries: formatShare(sourcedMatches.length / words.length),
   });
 }
 
-evaluateDictionary(process.argv[2]);
+evaluateDictionary(
+  readPathArgument('npm run evaluate:dictionary -- <Santali text file>'),
+);

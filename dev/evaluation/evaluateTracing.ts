@@ -5,7 +5,7 @@ import {
   type Stroke,
 } from '../../src/services/lessons/tracingJudge';
 import {
-  addWobble,
+  addJitter,
   createSpiral,
   createZigzag,
   traceGlyph,
@@ -13,7 +13,7 @@ import {
 
 const CANVAS_SIZE_DP = 300;
 const CHARACTERS = [...LETTERS, ...DIGITS];
-const VARIATIONS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
+const VARIATION_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 const TRACES = new Map(CHARACTERS.map(text => [text, traceGlyph(text)]));
 
 function getTrace(character: string): Stroke[] {
@@ -31,21 +31,23 @@ function printPassRate(
   console.log(`${label}: ${passCount} of ${verdicts.length} pass`);
 }
 
-for (const wobbleDp of [0, 8, 12, 16]) {
-  printPassRate(`Trace with ${wobbleDp} dp of wobble`, character =>
-    VARIATIONS.map(phase =>
-      addWobble(getTrace(character), wobbleDp / CANVAS_SIZE_DP, phase),
+for (const jitterDp of [0, 8, 12, 16]) {
+  printPassRate(`Trace with ${jitterDp} dp of jitter`, character =>
+    VARIATION_INDEXES.map(phase =>
+      addJitter(getTrace(character), jitterDp / CANVAS_SIZE_DP, phase),
     ),
   );
 }
 printPassRate('Zigzag', () =>
-  VARIATIONS.flatMap(index =>
+  VARIATION_INDEXES.flatMap(index =>
     [6, 10, 20].map(lineCount => [
-      createZigzag(lineCount, (index * Math.PI) / VARIATIONS.length),
+      createZigzag(lineCount, (index * Math.PI) / VARIATION_INDEXES.length),
     ]),
   ),
 );
-printPassRate('Spiral', () => [2, 3, 5, 8].map(turns => [createSpiral(turns)]));
+printPassRate('Spiral', () =>
+  [2, 3, 5, 8].map(turnCount => [createSpiral(turnCount)]),
+);
 printPassRate('Another character', character =>
   CHARACTERS.filter(other => other !== character).map(getTrace),
 );

@@ -5,10 +5,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { readTable } from '../../scripts/dictionary/readTable';
+import { readPathArgument } from '../../scripts/readPathArgument';
 import { extractWords, getWordScript } from '../../src/language/tokenizer';
 import { romanize } from '../../src/language/transliteration/romanize';
 import { createKeyboardDriver } from '../headless/keyboardDriver';
 import { transliterateToOlChiki } from '../headless/transliteration';
+import { formatShare } from './formatShare';
 import { spellAsInChat, stripDiacritics } from './romanSpellings';
 
 interface Pair {
@@ -18,12 +20,9 @@ interface Pair {
 
 const MAX_SENTENCE_COUNT = 500;
 
-if (process.argv.length !== 3) {
-  throw new Error(
-    'Usage: npm run evaluate:transliteration -- <data directory>',
-  );
-}
-const dataDirectory = process.argv[2];
+const dataDirectory = readPathArgument(
+  'npm run evaluate:transliteration -- <data directory>',
+);
 
 function readPairs(
   fileName: string,
@@ -72,16 +71,14 @@ function readConversation(spellWord: (word: string) => string): Pair[][] {
     );
 }
 
-function formatShare(results: boolean[]): string {
-  return `${((100 * results.filter(Boolean).length) / results.length).toFixed(
-    1,
-  )}%`;
+function formatAccuracy(results: boolean[]): string {
+  return formatShare(results.filter(Boolean).length / results.length);
 }
 
 function evaluatePairs(pairs: Pair[]): object {
   return {
     count: pairs.length,
-    exact: formatShare(
+    exact: formatAccuracy(
       pairs.map(pair => transliterateToOlChiki(pair.source) === pair.expected),
     ),
   };
@@ -94,7 +91,7 @@ function evaluateSentences(sentences: Pair[][]): object {
     ).split(' ');
     return pairs.map((pair, index) => words[index] === pair.expected);
   });
-  return { count: results.length, exact: formatShare(results) };
+  return { count: results.length, exact: formatAccuracy(results) };
 }
 
 /** Types each word after the correct earlier ones, in a field that learns nothing. */
@@ -117,36 +114,36 @@ function evaluateTyping(sentences: Pair[][]): object {
   );
   return {
     count: ranks.length,
-    first: formatShare(ranks.map(rank => rank === 0)),
-    topThree: formatShare(ranks.map(rank => rank >= 0)),
+    first: formatAccuracy(ranks.map(rank => rank === 0)),
+    topThree: formatAccuracy(ranks.map(rank => rank >= 0)),
   };
 }
 
-const campbell = readPairFile('latin_campbell');
-const gatitos = readPairFile('latin_gatitos');
+const campbellPairs = readPairFile('latin_campbell');
+const gatitosPairs = readPairFile('latin_gatitos');
 const plantNames = readPairs(
   'dictionary/hembram_plant_names.tsv',
   'campbell_latin',
   'headword',
 ).map(pair => ({ ...pair, source: pair.source.replace(/[,.]/g, '') }));
-const chat = readConversation(spellAsInChat);
+const chatSentences = readConversation(spellAsInChat);
 
 console.table({
   'Devanagari pairs': evaluatePairs(readPairFile('devanagari')),
   'Odia pairs': evaluatePairs(readPairFile('odia')),
-  'Campbell pairs': evaluatePairs(campbell),
-  'GATITOS pairs': evaluatePairs(gatitos),
+  'Campbell pairs': evaluatePairs(campbellPairs),
+  'GATITOS pairs': evaluatePairs(gatitosPairs),
   'plant name words': evaluatePairs(plantNames.flatMap(splitPair)),
   'foreign names': evaluatePairs(
     readPairs('transliteration/foreign_names.tsv', 'latin_name', 'ol_chiki'),
   ),
   'conversation, scholarly': evaluateSentences(readConversation(romanize)),
-  'conversation, chat': evaluateSentences(chat),
+  'conversation, chat': evaluateSentences(chatSentences),
 });
 console.table({
-  'Campbell pairs': evaluateTyping(campbell.map(splitPair)),
-  'GATITOS pairs': evaluateTyping(gatitos.map(splitPair)),
+  'Campbell pairs': evaluateTyping(campbellPairs.map(splitPair)),
+  'GATITOS pairs': evaluateTyping(gatitosPairs.map(splitPair)),
   'plant name words': evaluateTyping(plantNames.map(splitPair)),
   'conversation, no diacritics': evaluateTyping(readConversation(romanize)),
-  'conversation, chat': evaluateTyping(chat),
+  'conversation, chat': evaluateTyping(chatSentences),
 });

@@ -11,7 +11,7 @@ const WORD_PATTERNS: Record<Script, RegExp> = {
   latin: /[A-Za-z]+(?:'[A-Za-z]+)*/g,
 };
 
-export interface TypingCost {
+interface TypingCost {
   wordCount: number;
   /** The words that were offered before their first letter. */
   nextWordCount: number;

@@ -1,5 +1,8 @@
 /** Finger strokes for tests, screenshots and the evaluation of the tracing judge. */
-import { MASK_SIZE } from '../../src/services/lessons/glyphMask';
+import {
+  MASK_SIZE,
+  type GlyphMask,
+} from '../../src/services/lessons/glyphMask';
 import {
   getDistance,
   getGlyphMask,
@@ -8,7 +11,7 @@ import {
 } from '../../src/services/lessons/tracingJudge';
 
 /** Clockwise from the cell above. */
-const NEIGHBOR_OFFSETS = [
+const NEIGHBOUR_OFFSETS = [
   -MASK_SIZE,
   -MASK_SIZE + 1,
   1,
@@ -22,22 +25,35 @@ const THINNING_PASS_COUNT = 12;
 const MAX_STEP_LENGTH = 2.5 / MASK_SIZE;
 const MIN_STROKE_POINT_COUNT = 4;
 
+/** Returns whether a Zhang-Suen pass removes the cell. Passes alternate between two corners. */
+function isRemovableCell(
+  mask: GlyphMask,
+  index: number,
+  passIndex: number,
+): boolean {
+  const neighbours = NEIGHBOUR_OFFSETS.map(offset => mask[index + offset]);
+  const [up, , right, , down, , left] = neighbours;
+  const inkCount = neighbours.filter(Boolean).length;
+  const transitionCount = neighbours.filter(
+    (hasInk, neighbourIndex) =>
+      !hasInk && neighbours[(neighbourIndex + 1) % neighbours.length],
+  ).length;
+  const isBoundary = inkCount > 2 && inkCount < 7 && transitionCount === 1;
+  const isProtected =
+    passIndex % 2 === 0
+      ? right && down && (up || left)
+      : up && left && (right || down);
+  return isBoundary && !isProtected;
+}
+
 /** Returns the glyph's centre line, by Zhang-Suen thinning. */
 function findCenterPoints(character: string): Point[] {
   let mask = getGlyphMask(character);
-  for (let pass = 0; pass < THINNING_PASS_COUNT; pass++) {
-    mask = mask.map((hasInk, index, cells) => {
-      const ring = NEIGHBOR_OFFSETS.map(offset => cells[index + offset]);
-      const [up, , right, , down, , left] = ring;
-      const inkCount = ring.filter(Boolean).length;
-      const edgeCount = ring.filter((cell, i) => !cell && ring[(i + 1) % 8]);
-      const isProtected =
-        pass % 2
-          ? up && left && (right || down)
-          : right && down && (up || left);
-      const isBoundary = inkCount > 2 && inkCount < 7 && edgeCount.length === 1;
-      return hasInk && (isProtected || !isBoundary);
-    });
+  for (let passIndex = 0; passIndex < THINNING_PASS_COUNT; passIndex++) {
+    mask = mask.map(
+      (hasInk, index, cells) =>
+        hasInk && !isRemovableCell(cells, index, passIndex),
+    );
   }
   return mask.flatMap((hasInk, index) =>
     hasInk
@@ -69,7 +85,7 @@ export function traceGlyph(character: string): Stroke[] {
 }
 
 /** Displaces `strokes` by a slow wave. `amplitude` is a fraction of the canvas. */
-export function addWobble(
+export function addJitter(
   strokes: Stroke[],
   amplitude: number,
   phase: number,

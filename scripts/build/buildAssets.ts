@@ -1,27 +1,21 @@
 /** Builds `build/`. Arguments name the steps to run; the default is all. */
 import path from 'node:path';
+import { buildDictionary } from './buildDictionary';
+import { buildEngine } from './buildEngine';
+import { buildModels } from './buildModels';
+import { buildPronunciations } from './buildPronunciations';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build');
 
-const STEPS: Record<string, () => Promise<void>> = {
-  models: async () =>
-    (await import('./buildModels')).buildModels(OUTPUT_DIRECTORY),
-  pronunciations: async () =>
-    (await import('./buildPronunciations')).buildPronunciations(
-      OUTPUT_DIRECTORY,
-    ),
-  dictionary: async () =>
-    (await import('./buildDictionary')).buildDictionary(OUTPUT_DIRECTORY),
-  engine: async () =>
-    (await import('./buildEngine')).buildEngine(OUTPUT_DIRECTORY),
+const STEPS: Record<string, (outputDirectory: string) => void> = {
+  models: buildModels,
+  pronunciations: buildPronunciations,
+  dictionary: buildDictionary,
+  engine: buildEngine,
 };
 
-async function buildAssets(stepNames: string[]): Promise<void> {
-  for (const stepName of stepNames) {
-    await STEPS[stepName]();
-  }
+const selectedNames = process.argv.slice(2);
+const stepNames = selectedNames.length > 0 ? selectedNames : Object.keys(STEPS);
+for (const stepName of stepNames) {
+  STEPS[stepName](OUTPUT_DIRECTORY);
 }
-
-buildAssets(
-  process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS),
-);

@@ -57,7 +57,7 @@ function scoreTerm(entry: TableEntry, term: WeightedTerm): number {
   );
 }
 
-function sortByUsefulness(entries: TableEntry[]): TableEntry[] {
+function sortByRank(entries: TableEntry[]): TableEntry[] {
   return entries
     .map(entry => ({
       entry,
@@ -150,7 +150,7 @@ function scoreGlossWords(entries: LocatedEntry[]): ScoreTable {
   return table;
 }
 
-/** `entries` are in order of usefulness, and so are the offsets of each record. */
+/** `entries` are sorted by rank, and so are the offsets of each record. */
 function createSantaliRecords(
   entries: LocatedEntry[],
   getKeys: (entry: LocatedEntry) => string[],
@@ -181,7 +181,7 @@ function listRomanizations({ romanized, variants }: LocatedEntry): string[] {
 
 export function compileDictionary(tableEntries: TableEntry[]): DictionaryData {
   let text = '';
-  const entries = sortByUsefulness(tableEntries).map(entry => {
+  const entries = sortByRank(tableEntries).map(entry => {
     const locatedEntry = {
       ...entry,
       offset: text.length,

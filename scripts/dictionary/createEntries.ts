@@ -1,3 +1,4 @@
+import { sumValues } from '../../src/math/numbers';
 import {
   SOURCE_NAMES,
   type SourceId,
@@ -50,7 +51,7 @@ function resemblesInflection(
 
 /**
  * GATITOS lists inflected forms, which the search finds by their stems. A word
- * of Campbell's that is spelled like one owes its frequency to that form.
+ * of Campbell's that is spelled like one has that form's frequency, which is set to 0.
  */
 function discountInflections(
   entries: TableEntry[],
@@ -104,9 +105,8 @@ export function createEntries(
       const variants = [
         ...new Set([...(correction?.variants ?? []), ...sourceSpellings]),
       ].filter(spelling => !headwords.has(spelling));
-      const frequency = [headword, ...variants].reduce(
-        (sum, spelling) => sum + corpus.getFrequency(spelling),
-        0,
+      const frequency = sumValues(
+        [headword, ...variants].map(corpus.getFrequency),
       );
       return {
         headword,

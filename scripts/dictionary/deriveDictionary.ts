@@ -1,4 +1,5 @@
-/** Derives `dict/dictionary.tsv`. Usage: npm run derive:dictionary -- <data directory> */
+/** Derives `dict/dictionary.tsv` from the language data directory. */
+import { readPathArgument } from '../readPathArgument';
 import { readCorpusStatistics } from './corpusStatistics';
 import { readCorrections } from './corrections';
 import { createEntries } from './createEntries';
@@ -6,10 +7,7 @@ import { writeDictionaryTable } from './dictionaryTable';
 import { readSources } from './readSources';
 import { addExamples } from './selectExamples';
 
-function deriveDictionary(dataDirectory: string | undefined): void {
-  if (!dataDirectory) {
-    throw new Error('Usage: npm run derive:dictionary -- <data directory>');
-  }
+function deriveDictionary(dataDirectory: string): void {
   const corpus = readCorpusStatistics(dataDirectory);
   const rows = readSources(dataDirectory, corpus.lexicon);
   const entries = addExamples(
@@ -22,4 +20,6 @@ function deriveDictionary(dataDirectory: string | undefined): void {
   );
 }
 
-deriveDictionary(process.argv[2]);
+deriveDictionary(
+  readPathArgument('npm run derive:dictionary -- <data directory>'),
+);

@@ -20,6 +20,9 @@ const COLUMN_NAMES = [
   'frequency',
 ];
 
+/** A term of this weight is written without it. */
+const DEFAULT_WEIGHT = 1;
+
 export interface WeightedTerm {
   text: string;
   /** How well the sources support this meaning. */
@@ -50,9 +53,6 @@ export function parseSenses(
       }),
     );
 }
-
-/** A term of this weight is written without it. */
-const DEFAULT_WEIGHT = 1;
 
 function formatTerm({ text, weight }: WeightedTerm): string {
   return weight === DEFAULT_WEIGHT ? text : `${text}=${weight}`;

@@ -23,7 +23,7 @@ export function getEnglishFrequency(key: string): number {
 }
 
 /** Gives each word its usual case. Returns null if a capitalized word is not English: a foreign name. */
-export function restoreCase(gloss: string): string | null {
+export function normalizeGlossCase(gloss: string): string | null {
   let hasForeignName = false;
   const text = gloss.replace(/’/g, "'").replace(/[\p{L}']+/gu, word => {
     const lowercaseWord = word.toLowerCase();
@@ -37,7 +37,7 @@ export function restoreCase(gloss: string): string | null {
   return hasForeignName ? null : text;
 }
 
-/** Returns whether a result of `restoreCase` names a people, a place or a language. */
+/** Returns whether a result of `normalizeGlossCase` names a people, a place or a language. */
 export function hasProperName(gloss: string): boolean {
   return gloss
     .split(' ')

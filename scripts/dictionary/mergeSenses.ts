@@ -1,4 +1,5 @@
 /** Merges the senses that several sources give one word, the modern and agreed ones first. */
+import { sumValues } from '../../src/math/numbers';
 import type {
   DictionaryEntry,
   SourceId,
@@ -25,7 +26,7 @@ const BARE_VERB_SOURCE_IDS: SourceId[] = ['hembram', 'cldr', 'gatitos'];
 /** Each later term of a gloss weighs this much of the one before it. */
 const POSITION_DECAY = 0.85;
 /** Uses in a million English words. */
-const MIN_EVERYDAY_FREQUENCY = 10;
+const MIN_COMMON_WORD_FREQUENCY = 10;
 const MAX_SENSE_COUNT = 6;
 const MAX_TERM_COUNT = 4;
 
@@ -46,7 +47,7 @@ interface MergedSenses {
 }
 
 function getWeight(term: Term): number {
-  return [...term.support.values()].reduce((sum, weight) => sum + weight, 0);
+  return sumValues(term.support.values());
 }
 
 function getHeadKey(text: string): string {
@@ -64,7 +65,7 @@ function createTerm(text: string, isInVerbSense: boolean): Term {
 }
 
 /** Returns whether `text` marks the verb that `otherText` leaves bare, or lacks its qualifier. */
-function isPlainerWording(text: string, otherText: string): boolean {
+function isPreferredWording(text: string, otherText: string): boolean {
   return isVerbTerm(text) === isVerbTerm(otherText)
     ? otherText.startsWith(`${text} (`)
     : isVerbTerm(text);
@@ -107,7 +108,7 @@ function addRow(terms: Term[], row: SourceRow): Term[][] {
       } else if (
         !hasBareVerbs &&
         !term.support.has('correction') &&
-        isPlainerWording(text, term.text)
+        isPreferredWording(text, term.text)
       ) {
         term.text = text;
       }
@@ -144,13 +145,13 @@ export function listTranslatedKeys(rows: SourceRow[]): Set<string> {
   );
 }
 
-function isUnseconded(term: Term): boolean {
+function isGatitosOnly(term: Term): boolean {
   return term.support.size === 1 && term.sourceIds.has('gatitos');
 }
 
 /**
  * GATITOS translates English words out of context. Where better sources define
- * the word, its unseconded term stays only if it is an everyday word
+ * the word, a term from GATITOS alone stays only if it is a common word
  * that nothing else translates.
  */
 function selectTerms(
@@ -158,15 +159,15 @@ function selectTerms(
   removedTerms: string[],
   translatedKeys: Set<string>,
 ): Set<Term> {
-  const isEstablished = terms.some(
-    term => getWeight(term) > SOURCE_WEIGHTS.campbell && !isUnseconded(term),
+  const hasReliableTerm = terms.some(
+    term => getWeight(term) > SOURCE_WEIGHTS.campbell && !isGatitosOnly(term),
   );
-  function isDoubtful(term: Term): boolean {
+  function isUnreliable(term: Term): boolean {
     const key = getHeadKey(term.text);
     return (
-      isEstablished &&
-      isUnseconded(term) &&
-      (getEnglishFrequency(key) < MIN_EVERYDAY_FREQUENCY ||
+      hasReliableTerm &&
+      isGatitosOnly(term) &&
+      (getEnglishFrequency(key) < MIN_COMMON_WORD_FREQUENCY ||
         [key, ...getBaseForms(key)].some(form => translatedKeys.has(form)))
     );
   }
@@ -177,7 +178,7 @@ function selectTerms(
     terms.filter(
       term =>
         term.support.has('correction') ||
-        !(isRemoved(term) || isDoubtful(term)),
+        !(isRemoved(term) || isUnreliable(term)),
     ),
   );
 }
@@ -208,7 +209,7 @@ export function mergeSenses(
     translatedKeys,
   );
   const senses = [...correctedSenses, ...sortByWeight(sourceSenses)]
-    // A term stays in the first sense that has it.
+    // `delete` returns true once, so a term stays only in the first sense that has it.
     .map(sense =>
       sense.filter(term => unusedTerms.delete(term)).slice(0, MAX_TERM_COUNT),
     )

@@ -1,6 +1,10 @@
 /** Replaces the typos and period wording of a source's English gloss. */
 import path from 'node:path';
 
+import {
+  applyReplacements,
+  type Replacement,
+} from '../../src/language/transliteration/replacements';
 import { readTable } from './readTable';
 
 const WORD_REPLACEMENTS = new Map(
@@ -13,7 +17,7 @@ const WORD_REPLACEMENTS = new Map(
 export const CLAUSE_SEPARATOR = /;(?![^()]*\))/;
 
 /** Applied in order. */
-const PHRASE_REPLACEMENTS: [RegExp, string][] = [
+const PHRASE_REPLACEMENTS: Replacement[] = [
   // Campbell adds Scots equivalents, cross-references and botanical authorities.
   [/[,.]? ?\(?Scottice[^;]*/g, ''],
   [/[,.]? ?\b(Cf|See)\b\.? [^;]*$/g, ''],
@@ -66,10 +70,7 @@ export function modernizeGloss(gloss: string): string {
     /[\p{L}\p{M}-]+/gu,
     word => WORD_REPLACEMENTS.get(word) ?? word,
   );
-  return PHRASE_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    respelledGloss,
-  )
+  return applyReplacements(respelledGloss, PHRASE_REPLACEMENTS)
     .split(CLAUSE_SEPARATOR)
     .map(clause => clause.trim())
     .filter(clause => clause !== '' && !isDemeaning(clause))

@@ -8,7 +8,7 @@ import type {
   PartOfSpeech,
   SourceId,
 } from '../../src/services/dictionary/dictionaryEntry';
-import { hasProperName, restoreCase } from './englishWords';
+import { hasProperName, normalizeGlossCase } from './englishWords';
 import { parseGloss, type ParsedSense } from './parseGloss';
 import { readTable } from './readTable';
 
@@ -134,7 +134,7 @@ function selectGlosses(
     .split('; ')
     .filter(text => text.split(' ').length <= MAX_PHRASEBOOK_WORD_COUNT)
     .filter(text => !hasLanguageName(text, languageNames))
-    .flatMap(text => restoreCase(text) ?? [])
+    .flatMap(text => normalizeGlossCase(text) ?? [])
     .filter(
       text =>
         file.sourceId !== 'hembram' ||

@@ -1,4 +1,5 @@
 /** Chooses each entry's example among the phrases that recur in the corpus. */
+import { sumValues } from '../../src/math/numbers';
 import {
   createDictionary,
   type GlossedWord,
@@ -28,7 +29,7 @@ const FRAGMENT_PENALTY = 8;
 const VARIANT_PENALTY = 20;
 const INFLECTION_PENALTY = 1.5;
 const UNRELIABLE_GLOSS_PENALTY = 5;
-const DOUBTFUL_GLOSS_PENALTY = 1.2;
+const UNCERTAIN_GLOSS_PENALTY = 1.2;
 
 interface PhraseWord extends GlossedWord {
   entry: TableEntry;
@@ -42,7 +43,7 @@ function isContentWord({ entry }: PhraseWord): boolean {
   return !ENCLITIC_POS.includes(entry.pos);
 }
 
-function isSpelledOut({ text, entry }: PhraseWord): boolean {
+function isUninflected({ text, entry }: PhraseWord): boolean {
   return text === entry.headword || entry.variants.includes(text);
 }
 
@@ -77,11 +78,11 @@ function getGlossPenalty({ entry, gloss }: PhraseWord): number {
     return UNRELIABLE_GLOSS_PENALTY;
   }
   const [weight, secondWeight = 0] = entry.senses.map(sense => sense[0].weight);
-  const doubts = [
+  const uncertainties = [
     weight < MIN_AGREED_WEIGHT,
     secondWeight > AMBIGUITY_RATIO * weight,
   ];
-  return DOUBTFUL_GLOSS_PENALTY * doubts.filter(Boolean).length;
+  return UNCERTAIN_GLOSS_PENALTY * uncertainties.filter(Boolean).length;
 }
 
 /** Scores `words` as an example of `target`: common, cohesive, and glossed with confidence. */
@@ -98,7 +99,7 @@ function scorePhrase(
   if (otherWords.length === 0) {
     return -Infinity;
   }
-  const inflectedWords = words.filter(word => !isSpelledOut(word));
+  const inflectedWords = words.filter(word => !isUninflected(word));
   return (
     Math.log(corpus.getFrequency(phrase)) +
     COHESION_EXPONENT * getCohesion(words, corpus) +
@@ -107,7 +108,7 @@ function scorePhrase(
     (isSelfContained(words) ? 0 : FRAGMENT_PENALTY) -
     (phrase.includes(target.headword) ? 0 : VARIANT_PENALTY) -
     INFLECTION_PENALTY * inflectedWords.length -
-    otherWords.reduce((sum, word) => sum + getGlossPenalty(word), 0)
+    sumValues(otherWords.map(getGlossPenalty))
   );
 }
 
@@ -128,7 +129,7 @@ function listTargets(
     const isPlausibleStem =
       text.startsWith(entry.headword) &&
       (isReliable(entry) || entry.headword.length >= MIN_RARE_STEM_LENGTH);
-    return isSpelledOut(word) || isPlausibleStem
+    return isUninflected(word) || isPlausibleStem
       ? [entry, ...compounds]
       : compounds;
   });
@@ -145,10 +146,10 @@ export function addExamples(
     const words = dictionary
       .glossPhrase(phrase)
       .map(word => ({ ...word, entry: entriesById.get(word.entryId)! }));
-    const isFullyGlossed = words.length === phrase.split(' ').length;
-    for (const target of isFullyGlossed
-      ? listTargets(words, entriesById)
-      : []) {
+    if (words.length !== phrase.split(' ').length) {
+      continue;
+    }
+    for (const target of listTargets(words, entriesById)) {
       const score = scorePhrase(words, target, corpus);
       if (score > (examples.get(target)?.score ?? -Infinity)) {
         examples.set(target, { phrase, score });

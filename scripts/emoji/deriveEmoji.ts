@@ -49,8 +49,8 @@ function listCategory(records: EmojiRecord[], groupNumber: number): string {
     .filter(record => record.group === groupNumber)
     .map(getEmojiText)
     .filter(text => !EXCLUDED_EMOJI.includes(text));
-  const leading = LEADING_EMOJI.filter(text => texts.includes(text));
-  return [...new Set([...leading, ...texts])].join(' ');
+  const leadingEmoji = LEADING_EMOJI.filter(text => texts.includes(text));
+  return [...new Set([...leadingEmoji, ...texts])].join(' ');
 }
 
 function deriveEmoji(): void {

@@ -28,12 +28,18 @@ const LAUNCHER_ICON_SIZES_PX = {
   xxxhdpi: 192,
 };
 
-function writeFile(relativePath: string, content: string | Uint8Array): void {
+function writeProjectFile(
+  relativePath: string,
+  content: string | Uint8Array,
+): void {
   writeOutputFile(path.join(PROJECT_DIRECTORY, relativePath), content);
 }
 
 async function writePng(relativePath: string, image: Sharp): Promise<void> {
-  writeFile(relativePath, await image.png({ compressionLevel: 9 }).toBuffer());
+  writeProjectFile(
+    relativePath,
+    await image.png({ compressionLevel: 9 }).toBuffer(),
+  );
 }
 
 function renderIcon(shape: IconShape, sizePx: number): Sharp {
@@ -42,7 +48,7 @@ function renderIcon(shape: IconShape, sizePx: number): Sharp {
 
 function writeCatalogContents(assetName: string, contents: object): void {
   const info = { author: 'xcode', version: 1 };
-  writeFile(
+  writeProjectFile(
     path.join(IOS_CATALOG, assetName, 'Contents.json'),
     JSON.stringify({ ...contents, info }, null, 2) + '\n',
   );
@@ -69,11 +75,11 @@ async function writeAndroidIcons(): Promise<void> {
     );
   }
   const directory = `${ANDROID_RESOURCES}/drawable`;
-  writeFile(
+  writeProjectFile(
     `${directory}/ic_launcher_foreground.xml`,
     createForegroundDrawable(),
   );
-  writeFile(
+  writeProjectFile(
     `${directory}/ic_launcher_monochrome.xml`,
     createMonochromeDrawable(),
   );
@@ -115,7 +121,7 @@ async function writeIosLaunchScreen(): Promise<void> {
 }
 
 async function buildIcons(): Promise<void> {
-  writeFile('assets/icon/icon.svg', createIconSvg('rounded'));
+  writeProjectFile('assets/icon/icon.svg', createIconSvg('rounded'));
   await writePng(
     'assets/icon/playStoreIcon.png',
     renderIcon('square', PLAY_STORE_ICON_SIZE_PX),

@@ -1,6 +1,6 @@
 import { romanize } from '../../src/language/transliteration/romanize';
 
-export interface Pronunciation {
+interface Pronunciation {
   /** Input for eSpeak NG's Bengali voice, without the enclosing brackets. */
   phonemes: string;
   /** What eSpeak NG must report for `phonemes`, without stress marks. */

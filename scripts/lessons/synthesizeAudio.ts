@@ -6,6 +6,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { sumValues } from '../../src/math/numbers';
 import {
   CHIME_CLIP,
   listClips,
@@ -76,7 +77,7 @@ function measureGain(clip: Clip, samples: Buffer): number {
   if (durationMs < MIN_AUDIBLE_DURATION_MS) {
     throw new Error(`${clip.name}: only ${durationMs} ms is audible`);
   }
-  const energy = levels.reduce((sum, level) => sum + level ** 2, 0);
+  const energy = sumValues(levels.map(level => level ** 2));
   return TARGET_RMS_LEVEL / Math.sqrt(energy / levels.length);
 }
 

@@ -10,13 +10,10 @@ import {
 } from '../../src/engine/protocol';
 import { stringifyAsciiJson } from '../../src/engine/storage';
 import { writeOutputFile } from '../build/writeOutputFile';
+import { getCommandSamples, getIgnoredCommandSamples } from './commandSamples';
+import { getEventSamples } from './eventSamples';
 import { formatKotlinFixtures } from './formatKotlinFixtures';
-import {
-  getCommandSamples,
-  getEventSamples,
-  getIgnoredCommandSamples,
-  type HostName,
-} from './protocolSamples';
+import type { HostName } from './protocolSamples';
 import { recordSession } from './recordSession';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build');

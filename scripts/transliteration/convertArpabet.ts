@@ -62,10 +62,11 @@ function removeStress(phoneme: string): string {
 
 /** Returns each phoneme's letter, or '', by longest common subsequence. */
 function alignLetters(word: string, phonemes: string[]): string[] {
-  const canSpell = (phonemeCount: number, letterCount: number): boolean =>
-    PHONEMES[removeStress(phonemes[phonemeCount - 1])][1].includes(
-      word[letterCount - 1],
-    );
+  const canSpell = (phonemeCount: number, letterCount: number): boolean => {
+    const [, spellingLetters] =
+      PHONEMES[removeStress(phonemes[phonemeCount - 1])];
+    return spellingLetters.includes(word[letterCount - 1]);
+  };
   const matchCounts = Array.from({ length: phonemes.length + 1 }, () =>
     new Array<number>(word.length + 1).fill(0),
   );
@@ -82,7 +83,9 @@ function alignLetters(word: string, phonemes: string[]): string[] {
   let column = word.length;
   while (row > 0 && column > 0) {
     if (canSpell(row, column)) {
-      letters[--row] = word[--column];
+      row--;
+      column--;
+      letters[row] = word[column];
     } else if (matchCounts[row - 1][column] > matchCounts[row][column - 1]) {
       row--;
     } else {

@@ -2,8 +2,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { dictionary } from 'cmu-pronouncing-dictionary';
+import { sumValues } from '../../src/math/numbers';
 import { PRONUNCIATION_TABLE_PATH } from '../build/buildPronunciations';
 import { writeOutputFile } from '../build/writeOutputFile';
+import { readPathArgument } from '../readPathArgument';
 import { convertArpabet } from './convertArpabet';
 
 const MAX_WORD_COUNT = 25000;
@@ -24,7 +26,7 @@ function readWordCounts(dataDirectory: string): Map<string, number> {
 
 function derivePronunciations(dataDirectory: string): void {
   const counts = [...readWordCounts(dataDirectory)];
-  const totalCount = counts.reduce((sum, [, count]) => sum + count, 0);
+  const totalCount = sumValues(counts.map(([, count]) => count));
   const rows = counts
     .filter(([word]) => /^[a-z']+$/.test(word))
     .filter(([word]) => Object.hasOwn(dictionary, word))
@@ -43,7 +45,6 @@ function derivePronunciations(dataDirectory: string): void {
   );
 }
 
-if (process.argv.length !== 3) {
-  throw new Error('Usage: npm run derive:pronunciations -- <data directory>');
-}
-derivePronunciations(process.argv[2]);
+derivePronunciations(
+  readPathArgument('npm run derive:pronunciations -- <data directory>'),
+);

@@ -3,15 +3,15 @@ import type { KeyboardStoreName, KeyValueStore } from './storage';
 
 /**
  * Returns `host` with a failed read as a missing value, so that typing goes on.
- * The engine would then take intact data for absent and overwrite it, so after
+ * The engine would then treat intact data as missing and overwrite it, so after
  * a failed read all stores reject writes until the next engine starts.
  */
 export function createFaultTolerantHost(host: EngineHost): EngineHost {
   let hasReadFailed = false;
 
-  function tryRead<Value>(read: () => Value | null): Value | null {
+  function tryRead<Value>(readValue: () => Value | null): Value | null {
     try {
-      return read();
+      return readValue();
     } catch {
       hasReadFailed = true;
       return null;

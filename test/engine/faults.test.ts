@@ -17,7 +17,7 @@ function throwHostError(): never {
 }
 
 /** Returns a hidden keyboard with data in each of its stores. */
-function createUsedDriver() {
+function createDriverWithStoredData() {
   const driver = createKeyboardDriver({ settings: { keySound: true } });
   driver.typeText(`Hello there 😀 ${`${NEW_WORD} `.repeat(3)}`);
   driver.longPress('candidate:2');
@@ -40,13 +40,13 @@ function typeAllLayouts(driver: KeyboardDriver) {
 
 describe.each(STORE_NAMES)('typing continues with the %s store', storeName => {
   test('missing', () => {
-    const driver = createUsedDriver();
+    const driver = createDriverWithStoredData();
     driver.host.stores[storeName].erase();
     expect(typeAllLayouts(driver)).toBe(EXPECTED_TEXT);
   });
 
   test('full', () => {
-    const driver = createUsedDriver();
+    const driver = createDriverWithStoredData();
     driver.host.stores[storeName].isFull = true;
     expect(typeAllLayouts(driver)).toBe(EXPECTED_TEXT);
   });
@@ -59,11 +59,11 @@ describe.each(STORE_NAMES)('typing continues with the %s store', storeName => {
     });
     fc.assert(
       fc.property(damage, ({ offset, byte, isTruncated }) => {
-        const driver = createUsedDriver();
+        const driver = createDriverWithStoredData();
         const { values } = driver.host.stores[storeName];
         values.forEach((value, key) => {
           const isString = typeof value === 'string';
-          const bytes = isString ? Buffer.from(value) : Buffer.from(value);
+          const bytes = Buffer.from(value);
           const index = offset % bytes.length;
           bytes[index] = byte;
           const damagedBytes = isTruncated ? bytes.subarray(0, index) : bytes;
@@ -91,14 +91,14 @@ describe.each(STORE_NAMES)('typing continues with the %s store', storeName => {
     'removeKey',
     'erase',
   ])('throwing from %s', methodName => {
-    const driver = createUsedDriver();
+    const driver = createDriverWithStoredData();
     driver.host.stores[storeName][methodName] = throwHostError;
     expect(typeAllLayouts(driver)).toBe(EXPECTED_TEXT);
   });
 });
 
 test('typing continues when no store opens', () => {
-  const driver = createUsedDriver();
+  const driver = createDriverWithStoredData();
   driver.host.engineHost.openStore = throwHostError;
   expect(typeAllLayouts(driver)).toBe(EXPECTED_TEXT);
 });
@@ -110,7 +110,7 @@ test.each([
 ] as const)(
   'a failure of %s.%s overwrites no learned data',
   (storeName, methodName) => {
-    const driver = createUsedDriver();
+    const driver = createDriverWithStoredData();
     const { stores } = driver.host;
     const storedValues = new Map(stores.learning.values);
     stores[storeName][methodName] = throwHostError;
@@ -138,7 +138,7 @@ describe.each([
   ['failing to load', throwHostError],
 ])('with the models %s', (_description, loadModel) => {
   function createDriver() {
-    const driver = createUsedDriver();
+    const driver = createDriverWithStoredData();
     driver.host.engineHost.loadModel = loadModel;
     return driver;
   }

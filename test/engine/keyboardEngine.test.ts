@@ -130,7 +130,7 @@ function runOperation(driver: KeyboardDriver, step, { isIos, behaviour }) {
       const [start, end] = step.selectionSeeds
         .map(seed => units.slice(0, seed % (units.length + 1)).join('').length)
         .sort((first, second) => first - second);
-      // A host that has not confirmed the last keys cannot be told from a late one.
+      // A host that has not confirmed the last keys is indistinguishable from a delayed one.
       cancelPointers(driver);
       driver.host.clock.advance(behaviour.reportDelayMs || isIos ? 1500 : 0);
       driver.setText(units.join(''), start, end);

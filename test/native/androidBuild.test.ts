@@ -11,11 +11,10 @@ import {
   KOTLIN_DIRECTORY,
   MAIN_DIRECTORY,
   findAll,
-  listFiles,
   readAllKotlin,
-  readText,
   readXml,
 } from './androidProject';
+import { listFiles, readText } from './projectFiles';
 
 const RESOURCE_DIRECTORY = `${MAIN_DIRECTORY}/res`;
 const appGradle = readText('android/app/build.gradle');

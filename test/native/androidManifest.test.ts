@@ -5,11 +5,9 @@ import {
   APPLICATION_ID,
   KOTLIN_DIRECTORY,
   MAIN_DIRECTORY,
-  ROOT_DIRECTORY,
-  listFiles,
-  readText,
   readXml,
 } from './androidProject';
+import { PROJECT_DIRECTORY, listFiles, readText } from './projectFiles';
 
 const [manifest] = readXml(`${MAIN_DIRECTORY}/AndroidManifest.xml`).manifest;
 const [application] = manifest.application;
@@ -35,7 +33,7 @@ test('removes INTERNET from the release build', () => {
 test('no library adds a permission to the release build', () => {
   const manifestPaths = Object.keys(packageJson.dependencies)
     .map(name => `node_modules/${name}/android`)
-    .filter(directory => existsSync(path.join(ROOT_DIRECTORY, directory)))
+    .filter(directory => existsSync(path.join(PROJECT_DIRECTORY, directory)))
     .concat('node_modules/react-native/ReactAndroid/src')
     .flatMap(directory => listFiles(directory, '/main/AndroidManifest.xml'));
 

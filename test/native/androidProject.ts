@@ -1,14 +1,12 @@
 import { XMLParser } from 'fast-xml-parser';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { listFiles, readText } from './projectFiles';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const APPLICATION_ID = 'org.santalikeyboard.app';
 export const MAIN_DIRECTORY = 'android/app/src/main';
 export const KOTLIN_DIRECTORY = `${MAIN_DIRECTORY}/java/org/santalikeyboard/app`;
 
 /** Attributes have no namespace prefix. Child elements are always arrays. */
-export type XmlElement = Record<string, string> & {
+type XmlElement = Record<string, string> & {
   [childName: string]: XmlElement[];
 };
 
@@ -19,18 +17,8 @@ const parser = new XMLParser({
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 
-export function readText(relativePath: string): string {
-  return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
-}
-
 export function readXml(relativePath: string): XmlElement {
   return parser.parse(readText(relativePath), true);
-}
-
-export function listFiles(directory: string, extension: string): string[] {
-  return readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
-    .map(name => `${directory}/${name}`)
-    .filter(filePath => filePath.endsWith(extension));
 }
 
 /** Returns the first group of each match of the global `pattern`. */

@@ -4,28 +4,27 @@ import sharp from 'sharp';
 
 import appConfig from '../../app.json';
 import packageConfig from '../../package.json';
-import { SAMPLE_FIELDS } from '../../scripts/native/protocolSamples';
+import { SAMPLE_FIELDS } from '../../scripts/native/eventSamples';
 import { classifyIosField } from '../../src/engine/fields/iosField';
 import type { IosField } from '../../src/engine/protocol';
 import { createDictationUrl } from '../../src/engine/voice/transcriptFile';
 import { keyboardStrings } from '../../src/localization/keyboardStrings';
 import { FONT_FAMILIES } from '../../src/styles/tokens';
 import {
-  APP,
+  APP_TARGET,
   expandSettings,
-  KEYBOARD,
-  PROJECT_DIRECTORY,
+  KEYBOARD_TARGET,
   readPlist,
-  readText,
 } from './iosProject';
+import { PROJECT_DIRECTORY, readText } from './projectFiles';
 
-const appInfo = readPlist(`ios/${APP}/Info.plist`);
-const keyboardInfo = readPlist(`ios/${KEYBOARD}/Info.plist`);
-const CATALOG = `ios/${APP}/Images.xcassets`;
+const appInfo = readPlist(`ios/${APP_TARGET}/Info.plist`);
+const keyboardInfo = readPlist(`ios/${KEYBOARD_TARGET}/Info.plist`);
+const CATALOG = `ios/${APP_TARGET}/Images.xcassets`;
 
 describe.each([
-  [APP, appInfo, 'org.santalikeyboard.app'],
-  [KEYBOARD, keyboardInfo, 'org.santalikeyboard.app.keyboard'],
+  [APP_TARGET, appInfo, 'org.santalikeyboard.app'],
+  [KEYBOARD_TARGET, keyboardInfo, 'org.santalikeyboard.app.keyboard'],
 ])('%s', (name, info, bundleIdentifier) => {
   test('has its bundle identifier', () => {
     expect(expandSettings(name, info.CFBundleIdentifier)).toEqual([
@@ -72,9 +71,9 @@ test('the extension is an ASCII-capable keyboard that may get Full Access', () =
 });
 
 test.each([
-  [KEYBOARD, keyboardInfo.NSExtension.NSExtensionPrincipalClass],
+  [KEYBOARD_TARGET, keyboardInfo.NSExtension.NSExtensionPrincipalClass],
   [
-    APP,
+    APP_TARGET,
     appInfo.UIApplicationSceneManifest.UISceneConfigurations
       .UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
   ],
@@ -86,7 +85,7 @@ test.each([
 });
 
 test('the app starts the component that app.json names', () => {
-  expect(readText(`ios/${APP}/SceneDelegate.swift`)).toContain(
+  expect(readText(`ios/${APP_TARGET}/SceneDelegate.swift`)).toContain(
     `withModuleName: "${appConfig.name}"`,
   );
 });
@@ -119,7 +118,7 @@ test('the keyboard uses the MMKV version that react-native-mmkv pins', () => {
 test.each(Object.entries(FONT_FAMILIES))(
   'the keyboard draws the font %s with %s',
   (fontName, postScriptName) => {
-    expect(readText(`ios/${KEYBOARD}/TextRenderer.swift`)).toContain(
+    expect(readText(`ios/${KEYBOARD_TARGET}/TextRenderer.swift`)).toContain(
       `case .${fontName}: return loadFont("${postScriptName}")`,
     );
   },
@@ -136,7 +135,7 @@ test.each([
   ['URL', 'url'],
 ])('the engine reads the content type %s as a %s field', (constant, kind) => {
   const [, textContentType] = readText(
-    `ios/${KEYBOARD}/KeyboardViewController+Platform.swift`,
+    `ios/${KEYBOARD_TARGET}/KeyboardViewController+Platform.swift`,
   ).match(new RegExp(`\\.${constant}: "(.+)"`));
   const field = { ...SAMPLE_FIELDS.ios, textContentType } as IosField;
 

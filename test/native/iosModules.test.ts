@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { codegenConfig } from '../../package.json';
-import { APP, PROJECT_DIRECTORY, readText } from './iosProject';
+import { APP_TARGET } from './iosProject';
+import { PROJECT_DIRECTORY, readText } from './projectFiles';
 
 let specHeader: string;
 
@@ -39,7 +40,7 @@ describe.each(Object.entries(codegenConfig.ios.modulesProvider))(
   '%s',
   (moduleName, className) => {
     const specName = `${moduleName.replace('Santali', 'Native')}Spec`;
-    const source = readText(`ios/${APP}/Modules/${className}.mm`);
+    const source = readText(`ios/${APP_TARGET}/Modules/${className}.mm`);
 
     test('is the class that package.json names', () => {
       expect(source).toContain(

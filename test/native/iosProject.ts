@@ -1,21 +1,16 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
+import { PROJECT_DIRECTORY, readText } from './projectFiles';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const APP = 'SantaliKeyboard';
-export const KEYBOARD = 'KeyboardExtension';
+export const APP_TARGET = 'SantaliKeyboard';
+export const KEYBOARD_TARGET = 'KeyboardExtension';
 
 /** Opening throws if any object refers to a missing one. */
-export const project = XcodeProject.open(
+const project = XcodeProject.open(
   path.join(PROJECT_DIRECTORY, 'ios/SantaliKeyboard.xcodeproj/project.pbxproj'),
 ).rootObject;
-
-export function readText(relativePath: string) {
-  return readFileSync(path.join(PROJECT_DIRECTORY, relativePath), 'utf8');
-}
 
 export function readPlist(relativePath: string) {
   return plist.parse(readText(relativePath));
@@ -53,9 +48,11 @@ export function expandSettings(targetName: string, text: string) {
           ).props.buildSettings,
       ),
     );
-    const expand = (value: string) =>
-      value.replace(/\$\((\w+)\)/g, (_, name) => expand(`${settings[name]}`));
-    return expand(text);
+    const expandText = (value: string) =>
+      value.replace(/\$\((\w+)\)/g, (_, name) =>
+        expandText(`${settings[name]}`),
+      );
+    return expandText(text);
   });
   return [...new Set(results)];
 }

@@ -1,40 +1,36 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import {
-  APP,
+  APP_TARGET,
   getPhaseFiles,
   getPhases,
   getTarget,
-  KEYBOARD,
-  PROJECT_DIRECTORY,
+  KEYBOARD_TARGET,
   readPlist,
-  readText,
 } from './iosProject';
+import { listFiles, PROJECT_DIRECTORY, readText } from './projectFiles';
 
-function listFiles(directories: string[], pattern: RegExp) {
+function listSources(directories: string[]) {
   return directories
-    .flatMap(directory =>
-      readdirSync(path.join(PROJECT_DIRECTORY, directory), {
-        recursive: true,
-      }).map(fileName => `${directory}/${fileName}`),
-    )
-    .filter(filePath => pattern.test(filePath))
+    .flatMap(directory => [
+      ...listFiles(directory, '.swift'),
+      ...listFiles(directory, '.mm'),
+    ])
     .sort();
 }
 
-const SOURCE_PATTERN = /\.(swift|mm)$/;
-const FONT_FILES = listFiles(['assets/fonts'], /\.ttf$/);
+const FONT_FILES = listFiles('assets/fonts', '.ttf').sort();
 const GENERATED_FILES = [
   'build/engine.js',
-  ...listFiles(['build/models'], /\.bin$/),
+  ...listFiles('build/models', '.bin').sort(),
 ];
 const SHARED_DIRECTORIES = ['ios/Shared', 'ios/Core/Sources/Storage'];
 
 test.each([
-  [APP, ['ios/SantaliKeyboard', 'ios/Core/Sources/Speech']],
+  [APP_TARGET, ['ios/SantaliKeyboard', 'ios/Core/Sources/Speech']],
   [
-    KEYBOARD,
+    KEYBOARD_TARGET,
     [
       'ios/KeyboardExtension',
       'ios/Core/Sources/Host',
@@ -45,13 +41,13 @@ test.each([
   '%s compiles exactly the sources in its directories',
   (name, directories) => {
     expect(getPhaseFiles(name, 'PBXSourcesBuildPhase')).toEqual(
-      listFiles([...directories, ...SHARED_DIRECTORIES], SOURCE_PATTERN),
+      listSources([...directories, ...SHARED_DIRECTORIES]),
     );
   },
 );
 
 test('the app bundles its icons, fonts, audio and privacy manifest', () => {
-  expect(getPhaseFiles(APP, 'PBXResourcesBuildPhase')).toEqual([
+  expect(getPhaseFiles(APP_TARGET, 'PBXResourcesBuildPhase')).toEqual([
     'assets/audio',
     ...FONT_FILES,
     'ios/SantaliKeyboard/Images.xcassets',
@@ -60,32 +56,35 @@ test('the app bundles its icons, fonts, audio and privacy manifest', () => {
 });
 
 test('the keyboard bundles the fonts, the engine, every model and its privacy manifest', () => {
-  expect(getPhaseFiles(KEYBOARD, 'PBXResourcesBuildPhase')).toEqual([
+  expect(getPhaseFiles(KEYBOARD_TARGET, 'PBXResourcesBuildPhase')).toEqual([
     ...FONT_FILES,
     ...GENERATED_FILES,
     'ios/KeyboardExtension/PrivacyInfo.xcprivacy',
   ]);
 });
 
-test.each([APP, KEYBOARD])('every resource of %s exists', name => {
-  const missingFiles = getPhaseFiles(name, 'PBXResourcesBuildPhase').filter(
-    filePath => !existsSync(path.join(PROJECT_DIRECTORY, filePath)),
-  );
-  expect(missingFiles).toEqual([]);
-});
+test.each([APP_TARGET, KEYBOARD_TARGET])(
+  'every resource of %s exists',
+  name => {
+    const missingFiles = getPhaseFiles(name, 'PBXResourcesBuildPhase').filter(
+      filePath => !existsSync(path.join(PROJECT_DIRECTORY, filePath)),
+    );
+    expect(missingFiles).toEqual([]);
+  },
+);
 
-test.each([APP, KEYBOARD])('%s registers every font', name => {
+test.each([APP_TARGET, KEYBOARD_TARGET])('%s registers every font', name => {
   expect(readPlist(`ios/${name}/Info.plist`).UIAppFonts).toEqual(
     FONT_FILES.map(filePath => path.basename(filePath)),
   );
 });
 
 test('the keyboard builds the generated files before it copies them', () => {
-  const { buildPhases } = getTarget(KEYBOARD).props;
+  const { buildPhases } = getTarget(KEYBOARD_TARGET).props;
   const scriptIndex = buildPhases.findIndex(phase =>
     phase.props.shellScript?.includes('npm run build:assets'),
   );
-  const [resourcesPhase] = getPhases(KEYBOARD, 'PBXResourcesBuildPhase');
+  const [resourcesPhase] = getPhases(KEYBOARD_TARGET, 'PBXResourcesBuildPhase');
 
   expect(buildPhases[scriptIndex].props.outputPaths).toEqual(
     GENERATED_FILES.map(filePath => `$(SRCROOT)/../${filePath}`),
@@ -95,32 +94,34 @@ test('the keyboard builds the generated files before it copies them', () => {
 
 test('the app builds after the keyboard', () => {
   expect(
-    getTarget(APP).props.dependencies.map(({ props }) => props.target.uuid),
-  ).toEqual([getTarget(KEYBOARD).uuid]);
+    getTarget(APP_TARGET).props.dependencies.map(
+      ({ props }) => props.target.uuid,
+    ),
+  ).toEqual([getTarget(KEYBOARD_TARGET).uuid]);
 });
 
 test('the app embeds the keyboard as a plug-in', () => {
   const plugInsDestination = 13;
-  const [{ props }] = getPhases(APP, 'PBXCopyFilesBuildPhase');
+  const [{ props }] = getPhases(APP_TARGET, 'PBXCopyFilesBuildPhase');
 
   expect(props.dstSubfolderSpec).toBe(plugInsDestination);
   expect(props.files.map(file => file.props.fileRef.uuid)).toEqual([
-    getTarget(KEYBOARD).props.productReference.uuid,
+    getTarget(KEYBOARD_TARGET).props.productReference.uuid,
   ]);
 });
 
 test('the shared scheme builds the app', () => {
   const scheme = readText(
-    `ios/${APP}.xcodeproj/xcshareddata/xcschemes/${APP}.xcscheme`,
+    `ios/${APP_TARGET}.xcodeproj/xcshareddata/xcschemes/${APP_TARGET}.xcscheme`,
   );
   expect(new Set(scheme.match(/(?<=BlueprintIdentifier = ")\w+/g))).toEqual(
-    new Set([getTarget(APP).uuid]),
+    new Set([getTarget(APP_TARGET).uuid]),
   );
 });
 
 test('the keyboard imports no React Native or network module', () => {
   const importedModules = getPhaseFiles(
-    KEYBOARD,
+    KEYBOARD_TARGET,
     'PBXSourcesBuildPhase',
   ).flatMap(filePath => readText(filePath).match(/(?<=^ *import )\w+/gm) ?? []);
   expect([...new Set(importedModules)].sort()).toEqual([

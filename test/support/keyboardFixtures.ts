@@ -72,7 +72,7 @@ export function getNodePoint(
   return { x: x + offsetX, y: y + offsetY };
 }
 
-export function drag(
+export function dragFromNode(
   driver: KeyboardDriver,
   nodeId: string,
   ...offsets: [x: number, y: number][]

@@ -73,7 +73,7 @@ export function createSimulatedField(
     field.buffer = buffer;
     if (behaviour.reportDelayMs) {
       cancelReports.push(
-        clock.schedule(behaviour.reportDelayMs, () => {
+        clock.scheduleTask(behaviour.reportDelayMs, () => {
           cancelReports.shift();
           sendReport(buffer, isExternal);
         }),

@@ -116,7 +116,7 @@ export function createSimulatedHost(
 
   function startTimer(timerId: string, delayMs: number): void {
     cancelTimer(timerId);
-    const cancel = clock.schedule(delayMs, () => {
+    const cancel = clock.scheduleTask(delayMs, () => {
       timerCancellers.delete(timerId);
       sendEvent({ type: 'timer', timerId });
     });

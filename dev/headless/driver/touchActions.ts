@@ -52,7 +52,7 @@ export function createTouchActions(host: SimulatedHost): TouchActions {
     host.sendEvent({ type: 'touch', phase, pointerId, x, y });
   }
 
-  function press(nodeId: string, durationMs: number): Point {
+  function pressNode(nodeId: string, durationMs: number): Point {
     const point = getCenter(getNode(nodeId));
     clock.advance(TAP_INTERVAL_MS);
     touch('down', point);
@@ -65,12 +65,12 @@ export function createTouchActions(host: SimulatedHost): TouchActions {
     hasNode: nodeId => getNodes().some(({ id }) => id === nodeId),
     getNode,
     touch,
-    tap: nodeId => touch('up', press(nodeId, TAP_DURATION_MS)),
+    tap: nodeId => touch('up', pressNode(nodeId, TAP_DURATION_MS)),
     hold: nodeId => {
-      press(nodeId, LONG_PRESS_DURATION_MS);
+      pressNode(nodeId, LONG_PRESS_DURATION_MS);
     },
     longPress(nodeId, optionId) {
-      const origin = press(nodeId, LONG_PRESS_DURATION_MS);
+      const origin = pressNode(nodeId, LONG_PRESS_DURATION_MS);
       if (optionId) {
         touch('move', optionId);
       }

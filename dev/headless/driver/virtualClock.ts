@@ -1,8 +1,8 @@
-/** A clock that moves only when it is told to, and runs the tasks that fall due. */
+/** A clock whose time changes only in `advance`, which also runs the due tasks. */
 export interface VirtualClock {
   readonly timeMs: number;
   /** Returns a function that cancels the task. */
-  schedule(delayMs: number, run: () => void): () => void;
+  scheduleTask(delayMs: number, run: () => void): () => void;
   advance(durationMs: number): void;
 }
 
@@ -17,7 +17,7 @@ export function createVirtualClock(): VirtualClock {
   let tasks: Task[] = [];
   const clock = {
     timeMs: START_TIME_MS,
-    schedule(delayMs: number, run: () => void): () => void {
+    scheduleTask(delayMs: number, run: () => void): () => void {
       const task = { dueTimeMs: clock.timeMs + delayMs, run };
       tasks.push(task);
       tasks.sort((first, second) => first.dueTimeMs - second.dueTimeMs);

@@ -2,7 +2,7 @@ import { hasOlChiki } from '../../language/olChiki';
 import type { FontName, Frame, RectangleItem, TextItem } from '../protocol';
 import { ICON_CODE_POINTS, type IconName } from './icons';
 
-export interface TextStyle {
+interface TextStyle {
   size: number;
   color: string;
   isBold?: boolean;

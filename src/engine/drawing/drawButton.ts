@@ -27,13 +27,13 @@ export function drawButton(
   if (colors.fill === null) {
     return labelItems;
   }
-  const cap = drawRectangle(face, radius, colors.fill);
+  const keyCap = drawRectangle(face, radius, colors.fill);
   if (button.role !== 'key' || style === 'pressed') {
-    return [cap, ...labelItems];
+    return [keyCap, ...labelItems];
   }
   const shadow = drawRectangle(face, radius, palette.shadow);
   shadow.y += SHADOW_OFFSET_DP;
-  return [shadow, cap, ...labelItems];
+  return [shadow, keyCap, ...labelItems];
 }
 
 export function drawContent(

@@ -1,16 +1,9 @@
+import { sumValues } from '../../math/numbers';
 import type { Frame } from '../protocol';
 
 export interface Point {
   x: number;
   y: number;
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
-}
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 /**
@@ -66,9 +59,9 @@ export function getGridCell(
 
 /** Splits `row` into frames whose widths are proportional to `weights`. */
 export function splitRow(row: Frame, weights: number[]): Frame[] {
-  const unitWidth = row.width / sum(weights);
+  const unitWidth = row.width / sumValues(weights);
   return weights.map((weight, index) => {
-    const x = row.x + sum(weights.slice(0, index)) * unitWidth;
+    const x = row.x + sumValues(weights.slice(0, index)) * unitWidth;
     return createFrame(x, row.y, weight * unitWidth, row.height);
   });
 }

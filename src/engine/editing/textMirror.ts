@@ -45,17 +45,18 @@ interface ReplacedSnapshot {
 
 export function createTextMirror(output: CommandOutput): TextMirror {
   /** Earlier states that the host may still report, oldest first. */
-  let unconfirmed: ReplacedSnapshot[] = [];
+  let unconfirmedSnapshots: ReplacedSnapshot[] = [];
   /** Why the engine waits for a `textContext` event; null if it does not. */
   let pendingRead: ReadReason | null = null;
 
   function dropExpiredSnapshots(timeMs: number): void {
     while (
-      unconfirmed.length > MAX_UNCONFIRMED_COUNT ||
-      (unconfirmed.length > 0 &&
-        Math.abs(timeMs - unconfirmed[0].replacedAtMs) > MAX_ECHO_DELAY_MS)
+      unconfirmedSnapshots.length > MAX_UNCONFIRMED_COUNT ||
+      (unconfirmedSnapshots.length > 0 &&
+        Math.abs(timeMs - unconfirmedSnapshots[0].replacedAtMs) >
+          MAX_ECHO_DELAY_MS)
     ) {
-      unconfirmed.shift();
+      unconfirmedSnapshots.shift();
     }
   }
 
@@ -67,7 +68,9 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     if (pendingRead === null) {
       output.emit({ type: 'readTextContext' });
     }
-    pendingRead = pendingRead === 'hostChange' ? pendingRead : reason;
+    if (pendingRead !== 'hostChange') {
+      pendingRead = reason;
+    }
   }
 
   function handleSelectionChange(
@@ -80,11 +83,13 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     const hasSelection = start !== end;
     const isReported = (snapshot: TextSnapshot): boolean =>
       snapshot.position === position && snapshot.hasSelection === hasSelection;
-    const isEarlier = unconfirmed.some(({ snapshot }) => isReported(snapshot));
+    const isEarlier = unconfirmedSnapshots.some(({ snapshot }) =>
+      isReported(snapshot),
+    );
     const isCurrent = isReported(mirror.snapshot);
 
-    if (isCurrent && !isEarlier && unconfirmed.length > 0) {
-      unconfirmed = [];
+    if (isCurrent && !isEarlier && unconfirmedSnapshots.length > 0) {
+      unconfirmedSnapshots = [];
     } else {
       // Offsets cannot tell an echo from a change by the host; the text can.
       requestRead(isCurrent || isEarlier ? 'verification' : 'hostChange');
@@ -97,7 +102,7 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     pendingRead = null;
     if (context.textBefore === null) {
       if (!isVerification) {
-        unconfirmed = [];
+        unconfirmedSnapshots = [];
         mirror.snapshot = createSnapshot(context);
       }
       return !isVerification;
@@ -107,14 +112,16 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     const isExpected = isSameText(reported, expected);
     const isEcho =
       !(isExpected && reported.textBefore === expected.textBefore) &&
-      unconfirmed.some(({ snapshot }) => isSameText(reported, snapshot));
+      unconfirmedSnapshots.some(({ snapshot }) =>
+        isSameText(reported, snapshot),
+      );
     if (isEcho) {
       scheduleVerification();
       return false;
     }
     if (!isExpected) {
-      unconfirmed = [];
-    } else if (unconfirmed.length > 0) {
+      unconfirmedSnapshots = [];
+    } else if (unconfirmedSnapshots.length > 0) {
       // A host's offsets can lag behind its text.
       reported.position = expected.position;
     }
@@ -126,16 +133,19 @@ export function createTextMirror(output: CommandOutput): TextMirror {
     snapshot: UNKNOWN_TEXT,
     startField(context: TextContext): void {
       pendingRead = null;
-      unconfirmed = [];
+      unconfirmedSnapshots = [];
       mirror.snapshot = createSnapshot(context);
       output.cancelTimer(VERIFY_TEXT_TIMER);
     },
     clearSnapshot(): void {
-      unconfirmed = [];
+      unconfirmedSnapshots = [];
       mirror.snapshot = UNKNOWN_TEXT;
     },
     applyEdit(changes: Partial<TextSnapshot>, timeMs: number): void {
-      unconfirmed.push({ snapshot: mirror.snapshot, replacedAtMs: timeMs });
+      unconfirmedSnapshots.push({
+        snapshot: mirror.snapshot,
+        replacedAtMs: timeMs,
+      });
       dropExpiredSnapshots(timeMs);
       mirror.snapshot = { ...mirror.snapshot, ...changes };
       scheduleVerification();

@@ -71,8 +71,8 @@ export function isSameText(first: TextSnapshot, second: TextSnapshot): boolean {
     first.hasSelection === second.hasSelection &&
     !extendsPastStart(first, second) &&
     !extendsPastStart(second, first) &&
-    isSameSide(first.textBefore, second.textBefore, 'endsWith') &&
-    isSameSide(first.textAfter, second.textAfter, 'startsWith')
+    isSameTextBefore(first.textBefore, second.textBefore) &&
+    isSameTextAfter(first.textAfter, second.textAfter)
   );
 }
 
@@ -85,12 +85,14 @@ function extendsPastStart(
   return snapshot.position === length && other.textBefore.length > length;
 }
 
-function isSameSide(
-  first: string,
-  second: string,
-  method: 'startsWith' | 'endsWith',
-): boolean {
+function isSameTextBefore(first: string, second: string): boolean {
   return first === '' || second === ''
     ? first === second
-    : first[method](second) || second[method](first);
+    : first.endsWith(second) || second.endsWith(first);
+}
+
+function isSameTextAfter(first: string, second: string): boolean {
+  return first === '' || second === ''
+    ? first === second
+    : first.startsWith(second) || second.startsWith(first);
 }

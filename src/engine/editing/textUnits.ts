@@ -45,7 +45,11 @@ export function getLastWord(text: string): string {
 function splitCursorSteps(text: string): string[] {
   const steps: string[] = [];
   for (const unit of splitTextUnits(text)) {
-    steps.push(COMBINING_MARK.test(unit) ? (steps.pop() ?? '') + unit : unit);
+    if (steps.length > 0 && COMBINING_MARK.test(unit)) {
+      steps[steps.length - 1] += unit;
+    } else {
+      steps.push(unit);
+    }
   }
   return steps;
 }
@@ -65,14 +69,16 @@ export function startsWithLetter(text: string): boolean {
 
 /** Returns the start of `textAfter` that forms one word with `wordStart`. */
 export function getRestOfWord(wordStart: string, textAfter: string): string {
-  let rest = textAfter.split(/\s/, 1)[0];
-  while (
-    rest !== '' &&
-    !(
-      LETTER.test(rest.slice(-1)) && isWord(normalizeSpelling(wordStart + rest))
-    )
-  ) {
-    rest = rest.slice(0, -1);
+  let suffix = textAfter.split(/\s/, 1)[0];
+  while (suffix !== '' && !completesWord(wordStart, suffix)) {
+    suffix = suffix.slice(0, -1);
   }
-  return rest;
+  return suffix;
+}
+
+function completesWord(wordStart: string, suffix: string): boolean {
+  return (
+    LETTER.test(suffix.slice(-1)) &&
+    isWord(normalizeSpelling(wordStart + suffix))
+  );
 }

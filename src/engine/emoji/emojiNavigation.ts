@@ -1,4 +1,4 @@
-import { clamp } from '../drawing/frames';
+import { clampValue } from '../../math/numbers';
 import type { Geometry } from '../layout/geometry';
 import type { Direction } from '../panels/actions';
 import type { KeyboardState } from '../state/keyboardState';
@@ -31,8 +31,12 @@ export function getEmojiGrid({ keys }: Geometry): EmojiGrid {
   const height = Math.round(keys.height * GRID_SHARE_OF_HEIGHT);
   const columnCount = Math.floor(keys.width / MIN_CELL_WIDTH_DP);
   return {
-    columnCount: clamp(columnCount, 1, MAX_COLUMN_COUNT),
-    rowCount: clamp(Math.floor(height / MIN_CELL_HEIGHT_DP), 1, MAX_ROW_COUNT),
+    columnCount: clampValue(columnCount, 1, MAX_COLUMN_COUNT),
+    rowCount: clampValue(
+      Math.floor(height / MIN_CELL_HEIGHT_DP),
+      1,
+      MAX_ROW_COUNT,
+    ),
     height,
   };
 }
@@ -42,8 +46,16 @@ export function countEmojiPages(view: EmojiView, geometry: Geometry): number {
   return Math.max(1, Math.ceil(view.emoji.length / (columnCount * rowCount)));
 }
 
+export function isRecentCategory({ categoryIndex }: EmojiView): boolean {
+  return EMOJI_CATEGORIES[categoryIndex] === 'recent';
+}
+
 export function showEmojiPanel(state: KeyboardState): void {
-  showEmojiCategory(state, state.preferences.values.recentEmoji.length ? 0 : 1);
+  const hasRecentEmoji = state.preferences.values.recentEmoji.length > 0;
+  showEmojiCategory(
+    state,
+    EMOJI_CATEGORIES.indexOf(hasRecentEmoji ? 'recent' : 'smileys'),
+  );
 }
 
 export function showEmojiCategory(
@@ -96,12 +108,12 @@ export function typeEmoji(
   if (!state.field.allowsLearning) {
     return;
   }
-  const others = state.preferences.values.recentEmoji.filter(
+  const otherEmoji = state.preferences.values.recentEmoji.filter(
     emoji => emoji !== text,
   );
-  // One write an emoji would leave their sequence in the append-only store.
-  state.preferences.updateDeferred({
-    recentEmoji: [text, ...others].slice(0, MAX_RECENT_COUNT),
+  // A write for each emoji would leave their sequence in the append-only store.
+  state.preferences.updateValuesDeferred({
+    recentEmoji: [text, ...otherEmoji].slice(0, MAX_RECENT_COUNT),
     skinTone,
   });
   scheduleSave(state);

@@ -22,6 +22,7 @@ import {
 import {
   countEmojiPages,
   getEmojiGrid,
+  isRecentCategory,
   type EmojiView,
 } from './emojiNavigation';
 
@@ -88,7 +89,7 @@ export function createEmojiPanel(
   const gridFrame = { ...geometry.keys, height };
   const pageSize = columnCount * rowCount;
   // The recent list keeps the tone in which each emoji was typed.
-  const tone = view.categoryIndex === 0 ? 0 : skinTone;
+  const tone = isRecentCategory(view) ? 0 : skinTone;
   const emojiButtons = view.emoji
     .slice(view.pageIndex * pageSize, (view.pageIndex + 1) * pageSize)
     .map((emoji, index) =>

@@ -65,7 +65,7 @@ const CAPITALIZATIONS: Capitalization[] = [
   'characters',
 ];
 
-/** `UITextAutocorrectionType.no`, the only sign that a field wants no learning. */
+/** `UITextAutocorrectionType.no`, the only trait with which a field disables learning. */
 const AUTOCORRECTION_NO = 1;
 
 export function classifyIosField(field: IosField): FieldProfile {

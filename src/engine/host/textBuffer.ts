@@ -1,4 +1,4 @@
-import { clamp } from '../drawing/frames';
+import { clampValue } from '../../math/numbers';
 import {
   MAX_TEXT_AFTER_LENGTH,
   MAX_TEXT_BEFORE_LENGTH,
@@ -22,12 +22,16 @@ export function createTextBuffer(
 ): TextBuffer {
   return {
     text,
-    selectionStart: clamp(
+    selectionStart: clampValue(
       Math.min(selectionStart, selectionEnd),
       0,
       text.length,
     ),
-    selectionEnd: clamp(Math.max(selectionStart, selectionEnd), 0, text.length),
+    selectionEnd: clampValue(
+      Math.max(selectionStart, selectionEnd),
+      0,
+      text.length,
+    ),
   };
 }
 
@@ -86,8 +90,8 @@ function applyHardwareKey(
   key: Extract<EditCommand, { type: 'sendKey' }>['key'],
 ): TextBuffer {
   const { text, selectionStart, selectionEnd } = buffer;
-  const lengthBefore = text.codePointAt(selectionStart - 2)! > 0xffff ? 2 : 1;
-  const lengthAfter = text.codePointAt(selectionEnd)! > 0xffff ? 2 : 1;
+  const lengthBefore = getCodePointLength(text, selectionStart - 2);
+  const lengthAfter = getCodePointLength(text, selectionEnd);
   switch (key) {
     case 'backspace':
       return selectionStart === selectionEnd
@@ -100,6 +104,11 @@ function applyHardwareKey(
     case 'right':
       return moveCursor(buffer, selectionEnd + lengthAfter);
   }
+}
+
+/** Returns 2 if a surrogate pair starts at `index`, and otherwise 1. */
+function getCodePointLength(text: string, index: number): number {
+  return (text.codePointAt(index) ?? 0) > 0xffff ? 2 : 1;
 }
 
 function replaceSelection(buffer: TextBuffer, replacement: string): TextBuffer {

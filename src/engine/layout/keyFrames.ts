@@ -1,8 +1,9 @@
-import { createFrame, insetFrame, sum } from '../drawing/frames';
+import { sumValues } from '../../math/numbers';
+import { createFrame, insetFrame } from '../drawing/frames';
 import type { Frame } from '../protocol';
 import type { Key } from './layouts';
 
-const ROW_WIDTH_UNITS = 10;
+export const ROW_WIDTH_UNITS = 10;
 
 export interface PositionedKey {
   key: Key;
@@ -26,7 +27,7 @@ export function positionKeys(rows: Key[][], area: KeyArea): PositionedKey[] {
   return rows.flatMap((row, rowIndex) => {
     const widths = resolveWidths(row);
     const y = keys.y + rowIndex * rowHeight;
-    let x = keys.x + ((ROW_WIDTH_UNITS - sum(widths)) * unitWidth) / 2;
+    let x = keys.x + ((ROW_WIDTH_UNITS - sumValues(widths)) * unitWidth) / 2;
 
     return row.map((key, index) => {
       const width = widths[index] * unitWidth;
@@ -56,7 +57,7 @@ export function positionKeys(rows: Key[][], area: KeyArea): PositionedKey[] {
 }
 
 function resolveWidths(row: Key[]): number[] {
-  const fixedWidth = sum(row.map(key => key.width ?? 0));
+  const fixedWidth = sumValues(row.map(key => key.width ?? 0));
   const flexibleCount = row.filter(key => key.width === null).length;
   return row.map(
     key => key.width ?? (ROW_WIDTH_UNITS - fixedWidth) / flexibleCount,

@@ -2,14 +2,14 @@ import { createFrame, getCenter } from '../drawing/frames';
 import { startsWithLetter } from '../editing/textUnits';
 import type { KeyNeighbours } from '../prediction/types';
 import type { Settings } from '../settings';
-import { positionKeys } from './keyFrames';
+import { positionKeys, ROW_WIDTH_UNITS } from './keyFrames';
 import { getLayoutRows, type InputLanguage } from './layouts';
 
 const KEY_SIZE = 100;
 /** Between centres. It includes staggered keys and excludes the diagonals of a grid. */
 const MAX_NEIGHBOUR_DISTANCE = 1.3 * KEY_SIZE;
 
-const cache = new Map<string, KeyNeighbours>();
+const neighboursByLayout = new Map<string, KeyNeighbours>();
 
 export function getKeyNeighbours(
   language: InputLanguage,
@@ -17,8 +17,9 @@ export function getKeyNeighbours(
 ): KeyNeighbours {
   const cacheKey = language + arrangement;
   const neighbours =
-    cache.get(cacheKey) ?? findKeyNeighbours(language, arrangement);
-  cache.set(cacheKey, neighbours);
+    neighboursByLayout.get(cacheKey) ??
+    findKeyNeighbours(language, arrangement);
+  neighboursByLayout.set(cacheKey, neighbours);
   return neighbours;
 }
 
@@ -33,7 +34,12 @@ function findKeyNeighbours(
     fieldKind: 'text',
     needsNextKeyboardKey: false,
   });
-  const area = createFrame(0, 0, 10 * KEY_SIZE, rows.length * KEY_SIZE);
+  const area = createFrame(
+    0,
+    0,
+    ROW_WIDTH_UNITS * KEY_SIZE,
+    rows.length * KEY_SIZE,
+  );
   const letters = positionKeys(rows, {
     keys: area,
     keysTouchArea: area,

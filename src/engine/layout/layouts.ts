@@ -91,7 +91,12 @@ export function getLayoutRows(options: LayoutOptions): Key[][] {
     return row
       .split(' ')
       .map((token, index) =>
-        parseKey(token, width, false, rowIndex ? undefined : hints[index]),
+        parseKey(
+          token,
+          width,
+          false,
+          rowIndex === 0 ? hints[index] : undefined,
+        ),
       );
   });
   return [...rows, getBottomRow(common.bottomRow, options)];

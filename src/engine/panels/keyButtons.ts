@@ -80,7 +80,7 @@ function describeCharacterKey(
   const variants = isShifted
     ? key.variants.map(convertToUpperCase)
     : key.variants;
-  // In a lesson, a digit's hint would give the answer away.
+  // In a lesson, a digit's hint would reveal the answer.
   const hint = guide ? undefined : key.hint;
   const isPadDigit = page === 'pad' && !key.isAuxiliary;
   return {
@@ -123,7 +123,7 @@ function applyGuide(button: Button, guide: KeyGuide): Button {
     enabledCharacters === null ||
     GUIDED_STRUCTURAL_KEYS.includes(button.id) ||
     (text !== null && enabledCharacters.includes(text));
-  // The accent colour marks one key only, so Enter gives it up.
+  // The accent colour marks one key only, so Enter uses the function style.
   const ownStyle: ButtonStyle =
     button.style === 'accent' ? 'function' : button.style;
   const enabledStyle = isHighlighted ? 'accent' : ownStyle;

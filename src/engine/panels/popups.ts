@@ -1,7 +1,7 @@
 /** The popups that a long press opens: variants, the layout menu and word removal. */
+import { clampValue } from '../../math/numbers';
 import { drawRectangle, drawText } from '../drawing/displayItems';
 import {
-  clamp,
   createFrame,
   getCenter,
   getGridCell,
@@ -70,7 +70,7 @@ export function positionAbove(
 ): Frame {
   const maxX = bounds.width - width - SCREEN_MARGIN_DP;
   return createFrame(
-    clamp(getCenter(anchor).x - width / 2, SCREEN_MARGIN_DP, maxX),
+    clampValue(getCenter(anchor).x - width / 2, SCREEN_MARGIN_DP, maxX),
     Math.max(1, anchor.y - height - 2),
     width,
     height,

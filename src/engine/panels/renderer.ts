@@ -1,3 +1,4 @@
+import { isRecentCategory } from '../emoji/emojiNavigation';
 import { createEmojiPanel, createEmojiStrip } from '../emoji/emojiPanel';
 import type { LayerName } from '../protocol';
 import { getLayoutOptions, type KeyboardState } from '../state/keyboardState';
@@ -31,7 +32,7 @@ export function createRenderer(state: KeyboardState): Renderer {
   let drawnPopup: Popup | null = null;
   let drawnPressedButton: Button | null = null;
 
-  function getCachedPanel(cacheKey: string, create: () => Panel): Panel {
+  function getCachedPanel(cacheKey: string, createPanel: () => Panel): Panel {
     if (cachedAppearance !== state.appearance) {
       cachedAppearance = state.appearance;
       panelCache.clear();
@@ -41,7 +42,7 @@ export function createRenderer(state: KeyboardState): Renderer {
       if (panelCache.size >= MAX_CACHED_PANEL_COUNT) {
         panelCache.clear();
       }
-      panel = create();
+      panel = createPanel();
       panelCache.set(cacheKey, panel);
     }
     return panel;
@@ -63,7 +64,7 @@ export function createRenderer(state: KeyboardState): Renderer {
     }
     const { skinTone } = state.preferences.values;
     const { categoryIndex, pageIndex, emoji } = emojiView;
-    const recentEmoji = categoryIndex === 0 ? emoji : null;
+    const recentEmoji = isRecentCategory(emojiView) ? emoji : null;
     return getCachedPanel(
       JSON.stringify([
         options,
@@ -87,23 +88,26 @@ export function createRenderer(state: KeyboardState): Renderer {
   function drawStrip(): void {
     const { emojiView, appearance } = state;
     if (state.voice?.isOpen()) {
-      drawStripOnce('voice', () => EMPTY_PANEL);
+      drawStripIfChanged('voice', () => EMPTY_PANEL);
     } else if (emojiView) {
-      drawStripOnce(`emoji:${emojiView.categoryIndex}`, () =>
+      drawStripIfChanged(`emoji:${emojiView.categoryIndex}`, () =>
         createEmojiStrip(emojiView, appearance),
       );
     } else {
       const options = getStripOptions(state);
-      drawStripOnce(JSON.stringify(options), () =>
+      drawStripIfChanged(JSON.stringify(options), () =>
         createStripPanel(options, appearance),
       );
     }
   }
 
-  function drawStripOnce(stripKey: string, create: () => Panel): void {
+  function drawStripIfChanged(
+    stripKey: string,
+    createPanel: () => Panel,
+  ): void {
     if (stripKey !== drawnStripKey) {
       drawnStripKey = stripKey;
-      drawLayer('strip', create());
+      drawLayer('strip', createPanel());
     }
   }
 

@@ -24,7 +24,7 @@ import {
 } from '../prediction/types';
 import type { EngineHost } from '../protocol';
 
-export interface RomanPredictor {
+interface RomanPredictor {
   /**
    * `typedText` is the Latin word before the cursor. If there is one, the first
    * candidate spells all of it. If not, the candidates are next words.
@@ -140,7 +140,7 @@ export function createRomanPredictor(
   function findLoans(context: string, typedWord: string): Candidate[] {
     const pronunciation =
       typedWord.length >= MIN_LOAN_LENGTH &&
-      pronunciations.find(typedWord.toLowerCase());
+      pronunciations.findWord(typedWord.toLowerCase());
     if (!pronunciation) {
       return [];
     }

@@ -20,7 +20,7 @@ export function showKeyboard(
   { isRestart, context }: ShowEvent,
 ): void {
   // Even a restart may be another field of a web page.
-  updateVoice(state, voice => voice.close());
+  updateVoice(state, voice => voice.closePanel());
   // Some apps restart the input after every key, which must not disturb typing.
   const isSameField =
     state.isVisible &&
@@ -47,7 +47,7 @@ export function showKeyboard(
 }
 
 export function hideKeyboard(state: KeyboardState): void {
-  updateVoice(state, voice => voice.close());
+  updateVoice(state, voice => voice.closePanel());
   finishField(state);
   saveChanges(state);
   state.output.cancelAllTimers();

@@ -35,10 +35,10 @@ interface Preferences {
 export interface PreferenceStore {
   readonly values: Readonly<Preferences>;
   /** Applies `changes` and writes them, with any deferred changes. */
-  update(changes: Partial<Preferences>): void;
-  /** Applies `changes`, and leaves the write to the next `update` or `save`. */
-  updateDeferred(changes: Partial<Preferences>): void;
-  save(): void;
+  updateValues(changes: Partial<Preferences>): void;
+  /** Applies `changes`, and leaves the write to the next `updateValues` or `saveValues`. */
+  updateValuesDeferred(changes: Partial<Preferences>): void;
+  saveValues(): void;
 }
 
 type PreferenceName = keyof Preferences;
@@ -81,14 +81,14 @@ export function createPreferenceStore(
   const values = { ...DEFAULT_PREFERENCES, ...(store && readValues(store)) };
   const unsavedNames = new Set<PreferenceName>();
 
-  function updateDeferred(changes: Partial<Preferences>): void {
+  function updateValuesDeferred(changes: Partial<Preferences>): void {
     Object.assign(values, changes);
     Object.keys(changes).forEach(name =>
       unsavedNames.add(name as PreferenceName),
     );
   }
 
-  function save(): void {
+  function saveValues(): void {
     if (!store || unsavedNames.size === 0) {
       return;
     }
@@ -105,12 +105,12 @@ export function createPreferenceStore(
 
   return {
     values,
-    update(changes) {
-      updateDeferred(changes);
-      save();
+    updateValues(changes) {
+      updateValuesDeferred(changes);
+      saveValues();
     },
-    updateDeferred,
-    save,
+    updateValuesDeferred,
+    saveValues,
   };
 }
 

@@ -13,7 +13,7 @@ const SOUNDS: Partial<Record<Action['type'], Sound>> = {
 
 export function playKeyFeedback(state: KeyboardState, action: Action): void {
   playKeySound(state, action);
-  vibrate(state, 'tap');
+  playVibration(state, 'tap');
 }
 
 export function playKeySound(state: KeyboardState, action: Action): void {
@@ -23,13 +23,16 @@ export function playKeySound(state: KeyboardState, action: Action): void {
   }
 }
 
-export function vibrate(state: KeyboardState, pattern: VibrationPattern): void {
+export function playVibration(
+  state: KeyboardState,
+  pattern: VibrationPattern,
+): void {
   if (state.settings.vibration && state.environment.hasFullAccess) {
     state.output.emit({ type: 'vibrate', pattern });
   }
 }
 
-export function announce(state: KeyboardState, text: string): void {
+export function announceText(state: KeyboardState, text: string): void {
   if (state.environment.isScreenReaderEnabled) {
     state.output.emit({ type: 'announce', text });
   }

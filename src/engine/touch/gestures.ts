@@ -1,6 +1,6 @@
 /** What a finger does when it moves: slide to a key or option, drag the cursor, swipe. */
+import { clampValue } from '../../math/numbers';
 import {
-  clamp,
   containsPoint,
   getCenter,
   insetFrame,
@@ -69,7 +69,7 @@ function isOnEmojiGrid(state: KeyboardState, point: Point): boolean {
   return containsPoint({ ...geometry.keysTouchArea, height }, point);
 }
 
-/** A finger corrects its aim among character keys. Leaving any other button cancels it. */
+/** A slide between character keys changes the key. Leaving any other button cancels it. */
 function slideToButton(
   state: KeyboardState,
   { button, panel }: ActiveTouch,
@@ -86,7 +86,7 @@ function slideToButton(
   }
   // A fast tap often drifts; it must never become Enter, a deletion or nothing.
   const { keys } = state.appearance.geometry;
-  const y = clamp(point.y, keys.y, keys.y + keys.height - 1);
+  const y = clampValue(point.y, keys.y, keys.y + keys.height - 1);
   const target = findButtonAt(panel, { x: point.x, y });
   const isCorrection =
     button.action?.type === 'typeText' && target?.action?.type === 'typeText';

@@ -28,7 +28,7 @@ import {
   typeSpace,
   typeText,
 } from '../typing/typingRules';
-import { announce } from './feedback';
+import { announceText } from './feedback';
 
 /** Any action closes the open popup. A new popup appears above `anchor`. */
 export function performAction(
@@ -55,7 +55,7 @@ export function performAction(
       return pressShift(state);
     case 'lockShift':
       state.shift = 'locked';
-      return announce(state, strings.capsLock);
+      return announceText(state, strings.capsLock);
     case 'selectCandidate':
       return selectCandidate(state, action.word);
     case 'removeCandidate':
@@ -63,10 +63,10 @@ export function performAction(
     case 'showPage':
       state.page = action.page;
       state.emojiView = null;
-      return announce(state, strings.pages[action.page]);
+      return announceText(state, strings.pages[action.page]);
     case 'showEmoji':
       showEmojiPanel(state);
-      return announce(state, strings.emoji);
+      return announceText(state, strings.emoji);
     case 'showEmojiCategory':
       showEmojiCategory(state, action.categoryIndex);
       return;
@@ -74,21 +74,21 @@ export function performAction(
       return changeEmojiPage(state, action.direction);
     case 'toggleLanguage':
       toggleLanguage(state);
-      return announce(state, strings.languages[state.language]);
+      return announceText(state, strings.languages[state.language]);
     case 'selectLanguage':
       selectLanguage(state, action.language);
-      return announce(state, strings.languages[state.language]);
+      return announceText(state, strings.languages[state.language]);
     case 'switchKeyboard':
       return state.output.emit({ type: 'switchKeyboard' });
     case 'setOneHandedMode':
       state.oneHandedMode = action.mode;
-      state.preferences.update({
+      state.preferences.updateValues({
         oneHandedMode: action.mode,
         oneHandedModeChangedAtMs: state.timeMs,
       });
       return updateAppearance(state);
     case 'openVoice':
-      return updateVoice(state, voice => voice.open());
+      return updateVoice(state, voice => voice.openPanel());
     case 'voice':
       return updateVoice(state, voice =>
         voice.performAction(action.action, state.timeMs),
@@ -115,7 +115,7 @@ export function performAction(
       return;
     case 'openRemovalDialog':
       state.popup = createRemovalDialog(action.word, appearance);
-      return announce(state, strings.removeQuestion);
+      return announceText(state, strings.removeQuestion);
     case 'closePopup':
       return;
   }

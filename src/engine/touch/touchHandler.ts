@@ -1,12 +1,13 @@
 /** Turns touches and screen reader activations into actions. */
-import { clamp, type Point } from '../drawing/frames';
+import { clampValue } from '../../math/numbers';
+import type { Point } from '../drawing/frames';
 import { findButtonAt, type Button, type Panel } from '../panels/panel';
 import type { Renderer } from '../panels/renderer';
 import type { EngineEvent } from '../protocol';
 import type { KeyboardState } from '../state/keyboardState';
 import { updateShift } from '../typing/shift';
 import { typeBackspace } from '../typing/typingRules';
-import { playKeyFeedback, playKeySound, vibrate } from './feedback';
+import { playKeyFeedback, playKeySound, playVibration } from './feedback';
 import { moveTouch } from './gestures';
 import { performAction } from './performAction';
 
@@ -40,10 +41,10 @@ export function handleTouch(
   { phase, pointerId, x, y }: TouchEvent,
 ): void {
   const { bounds } = state.appearance.geometry;
-  const point = { x: clamp(x, 0, bounds.width - 1), y };
+  const point = { x: clampValue(x, 0, bounds.width - 1), y };
   const { touch } = state;
   if (phase === 'down') {
-    point.y = clamp(y, 0, bounds.height - 1);
+    point.y = clampValue(y, 0, bounds.height - 1);
     completeOverlappedTouch(state, pointerId);
     startTouch(state, renderer, pointerId, point);
   } else if (pointerId === state.shiftPointerId) {
@@ -91,16 +92,29 @@ function getTouchablePanels(state: KeyboardState, renderer: Renderer): Panel[] {
     : [renderer.getKeysPanel(), renderer.getDrawnStrip()];
 }
 
+/** The voice panel extends over the strip, which then has no buttons. */
+function findPanelAt(
+  state: KeyboardState,
+  renderer: Renderer,
+  point: Point,
+): Panel {
+  if (state.popup) {
+    return state.popup.panel;
+  }
+  const strip = renderer.getDrawnStrip();
+  const isOnStrip = point.y < state.appearance.geometry.strip.height;
+  return isOnStrip && strip.buttons.length > 0
+    ? strip
+    : renderer.getKeysPanel();
+}
+
 function startTouch(
   state: KeyboardState,
   renderer: Renderer,
   pointerId: number,
   point: Point,
 ): void {
-  const panels = getTouchablePanels(state, renderer);
-  const isOnStrip = point.y < state.appearance.geometry.strip.height;
-  const stripPanel = panels.length > 1 && isOnStrip ? panels[1] : null;
-  const panel = stripPanel?.buttons.length ? stripPanel : panels[0];
+  const panel = findPanelAt(state, renderer, point);
   const button = findButtonAt(panel, point);
   const touch: ActiveTouch = {
     pointerId,
@@ -185,7 +199,7 @@ export function handleHoldTimer(state: KeyboardState): void {
   if (touch?.mode === 'repeat') {
     repeatBackspace(state, touch);
   } else if (touch && button?.longPressAction) {
-    vibrate(state, 'longPress');
+    playVibration(state, 'longPress');
     performAction(state, button.longPressAction, button.face);
     touch.mode = state.popup?.allowsSlide ? 'popupSlide' : 'finished';
     touch.button = state.popup ? state.popup.defaultButton : button;

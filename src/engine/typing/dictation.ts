@@ -1,5 +1,8 @@
 /** Connects voice input to the keyboard's state. */
-import { createTransliterator } from '../../language/transliteration/transliterator';
+import {
+  createTransliterator,
+  type Transliterator,
+} from '../../language/transliteration/transliterator';
 import { insertText } from '../editing/edits';
 import { startsWithLetter } from '../editing/textUnits';
 import type { FieldKind } from '../fields/fieldProfile';
@@ -39,7 +42,7 @@ export function connectVoiceInput(
     return null;
   }
   const { predictor } = state.suggestions;
-  let transliterator: ReturnType<typeof createTransliterator> | undefined;
+  let transliterator: Transliterator | undefined;
   return createVoiceInput({
     output: state.output,
     getPreferences: () => state.preferences,
@@ -47,7 +50,7 @@ export function connectVoiceInput(
     getPlatform: () => state.environment.platform,
     getDefaultLanguageChangeTimeMs: () =>
       readVoiceLanguageChangeTimeMs(host.openStore('settings')),
-    transliterate(text, language) {
+    transliterateText(text, language) {
       transliterator ??= createTransliterator({
         lexicon: predictor.getLexicon('olchiki'),
         loadPronunciationModel: () => host.loadModel('pronunciation'),

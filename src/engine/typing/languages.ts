@@ -46,7 +46,7 @@ export function selectLanguage(
   state.shift = 'off';
   updateShift(state);
   if (!state.field.prefersAscii) {
-    state.preferences.update(
+    state.preferences.updateValues(
       language === 'english'
         ? { lastLayout: 'english' }
         : { lastLayout: 'olchiki', isRomanChosen: language === 'roman' },

@@ -57,7 +57,7 @@ export function handleSaveTimer(state: KeyboardState): void {
 }
 
 export function saveChanges(state: KeyboardState): void {
-  state.preferences.save();
+  state.preferences.saveValues();
   if (state.suggestions?.predictor.hasUnsavedChanges()) {
     state.suggestions.predictor.save(state.timeMs);
   }

@@ -21,7 +21,7 @@ export interface SuggestionSource {
 export function createSuggestionSource(host: EngineHost): SuggestionSource {
   const predictor = createPredictor(host);
   const romanPredictor = createRomanPredictor(predictor, host);
-  let last: {
+  let lastRequest: {
     textBefore: string;
     language: InputLanguage;
     prediction: Prediction;
@@ -30,7 +30,10 @@ export function createSuggestionSource(host: EngineHost): SuggestionSource {
   return {
     predictor,
     getPrediction(textBefore, language, arrangement) {
-      if (last?.textBefore !== textBefore || last.language !== language) {
+      if (
+        lastRequest?.textBefore !== textBefore ||
+        lastRequest.language !== language
+      ) {
         const prediction =
           language === 'roman'
             ? romanPredictor.getRomanPrediction(textBefore)
@@ -39,12 +42,12 @@ export function createSuggestionSource(host: EngineHost): SuggestionSource {
                 language === 'english' ? 'latin' : 'olchiki',
                 getKeyNeighbours(language, arrangement),
               );
-        last = { textBefore, language, prediction };
+        lastRequest = { textBefore, language, prediction };
       }
-      return last.prediction;
+      return lastRequest.prediction;
     },
     invalidatePrediction() {
-      last = null;
+      lastRequest = null;
     },
   };
 }

@@ -38,16 +38,16 @@ interface VoiceInputOptions {
   getPlatform(): Environment['platform'];
   /** When the default voice language last changed in Settings. */
   getDefaultLanguageChangeTimeMs(): number;
-  transliterate(text: string, language: VoiceLanguage): string;
+  transliterateText(text: string, language: VoiceLanguage): string;
   insertText(text: string): void;
 }
 
 /** Voice input in the keyboard. On Android it records; on iOS it hands over to the app. */
 export interface VoiceInput {
-  /** The mic key. */
-  open(): void;
+  /** Call when the mic key is pressed. */
+  openPanel(): void;
   /** Stops recording. Call on every `show` and `hide`, so that no result reaches another field. */
-  close(): void;
+  closePanel(): void;
   performAction(action: VoiceAction, timeMs: number): void;
   /** Call only while the field allows voice input. */
   handleEvent(event: SpeechEvent, timeMs: number): void;
@@ -66,7 +66,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
     output,
     hasSeenNotice: () => getPreferences().values.hasSeenVoiceNotice,
     onNoticeAccepted: () =>
-      getPreferences().update({ hasSeenVoiceNotice: true }),
+      getPreferences().updateValues({ hasSeenVoiceNotice: true }),
     onTranscript: insertTranscript,
   });
 
@@ -79,7 +79,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
   }
 
   function selectLanguage(language: VoiceLanguage, timeMs: number): void {
-    getPreferences().update({
+    getPreferences().updateValues({
       voiceLanguage: language,
       voiceLanguageChangedAtMs: timeMs,
     });
@@ -88,16 +88,23 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
   function convertTranscript(text: string, language: VoiceLanguage): string {
     return (
       isWrittenInOlChiki(language, getSettings())
-        ? options.transliterate(text, language)
+        ? options.transliterateText(text, language)
         : text
     ).normalize('NFC');
+  }
+
+  function formatTranscriptEnd(text: string, language: VoiceLanguage): string {
+    const words = text.split(' ');
+    const ellipsis = words.length > MAX_SHOWN_WORD_COUNT ? '…' : '';
+    const shownText = words.slice(-MAX_SHOWN_WORD_COUNT).join(' ');
+    return ellipsis + convertTranscript(shownText, language);
   }
 
   function insertTranscript(text: string, language: VoiceLanguage): void {
     options.insertText(convertTranscript(text, language));
   }
 
-  function open(): void {
+  function openPanel(): void {
     if (options.getPlatform() === 'ios') {
       isHandoffShown = true;
       output.emit({ type: 'openApp', url: createDictationUrl(getLanguage()) });
@@ -106,7 +113,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
     }
   }
 
-  function close(): void {
+  function closePanel(): void {
     session.cancel();
     isHandoffShown = false;
     offeredTranscript = null;
@@ -130,10 +137,10 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
   /** Records the offered transcript as used, so that it is never offered again. */
   function discardOffer(): void {
     if (offeredTranscript) {
-      getPreferences().update({ usedTranscriptId: offeredTranscript.id });
+      getPreferences().updateValues({ usedTranscriptId: offeredTranscript.id });
       output.emit({ type: 'deleteTranscript' });
     }
-    close();
+    closePanel();
   }
 
   function insertOffer(transcript: Transcript, timeMs: number): void {
@@ -149,10 +156,13 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
     switch (action.name) {
       case 'selectLanguage':
         selectLanguage(action.language, timeMs);
-        return options.getPlatform() === 'ios' ? undefined : open();
+        if (options.getPlatform() !== 'ios') {
+          openPanel();
+        }
+        return;
       case 'start':
       case 'openApp':
-        return open();
+        return openPanel();
       case 'stop':
         return session.stop();
       case 'cancel':
@@ -185,8 +195,8 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
   }
 
   return {
-    open,
-    close,
+    openPanel,
+    closePanel,
     performAction,
     handleEvent(event, timeMs) {
       if (event.type === 'transcript') {
@@ -203,14 +213,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
     createPanel(appearance, needsNextKeyboardKey) {
       const view = describeState(voiceStrings[appearance.uiLanguage]);
       const language = offeredTranscript?.language ?? getLanguage();
-      const words = view.transcript.split(' ');
-      const ellipsis = words.length > MAX_SHOWN_WORD_COUNT ? '…' : '';
-      const transcript =
-        ellipsis +
-        convertTranscript(
-          words.slice(-MAX_SHOWN_WORD_COUNT).join(' '),
-          language,
-        );
+      const transcript = formatTranscriptEnd(view.transcript, language);
       return createVoicePanel(
         { ...view, transcript },
         language,

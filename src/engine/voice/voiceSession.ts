@@ -9,7 +9,7 @@ export const SILENCE_TIMEOUT_MS = 5_000;
 const LISTENING_TIMER_ID = 'voiceListening';
 const SILENCE_TIMER_ID = 'voiceSilence';
 
-/** Tried in order. No system recognizer is known to support Santali, so related sounds stand in. */
+/** Tried in order. No system recognizer is known to support Santali, so languages with similar sounds follow. */
 const LANGUAGE_TAGS: Record<VoiceLanguage, string[]> = {
   sat: ['sat-IN', 'bn-IN', 'hi-IN'],
   hi: ['hi-IN'],

@@ -139,18 +139,20 @@ export function convertIndicToPhonemes(
   isSantali: boolean,
 ): string {
   const script = getIndicScript(word);
-  const spelled = applyReplacements(
+  const writtenPhonemes = applyReplacements(
     [...word.normalize('NFC')].map(getPhoneme).join(''),
     [...SIGN_REPLACEMENTS, ...SCRIPT_REPLACEMENTS[script]],
   );
-  const spoken =
-    script === 'odia' ? spelled : markSilentVowels(spelled, script);
-  const checked = isSantali
-    ? spoken
+  const spokenPhonemes =
+    script === 'odia'
+      ? writtenPhonemes
+      : markSilentVowels(writtenPhonemes, script);
+  const checkedPhonemes = isSantali
+    ? spokenPhonemes
         .replace(CHECKED_CONSONANT_PATTERNS[script], '$1’')
         .replace(/([aạeo])H/g, '$1k’')
-    : spoken;
-  return checked
+    : spokenPhonemes;
+  return checkedPhonemes
     .replace(/[_=]/g, '')
     .replace(/R/g, 'r')
     .replace(/S/g, 's')

@@ -65,17 +65,17 @@ export function transliterateIndicWords(
   lexicon: Lexicon,
 ): string[] {
   const pattern = new RegExp(SANTALI_SPELLINGS.join('|'));
-  const looksSantali = words.map(
+  const hasSantaliSpellings = words.map(
     word => language !== 'other' && pattern.test(word),
   );
   const isSantaliText =
     language === 'santali' ||
     (language === 'unknown' && words.length < MIN_FOREIGN_WORD_COUNT) ||
-    looksSantali.filter(Boolean).length >=
+    hasSantaliSpellings.filter(Boolean).length >=
       words.length * MIN_SANTALI_WORD_SHARE;
   return words.map((word, index) =>
-    isSantaliText || looksSantali[index]
-      ? transliterateSantaliWord(word, looksSantali[index], lexicon)
+    isSantaliText || hasSantaliSpellings[index]
+      ? transliterateSantaliWord(word, hasSantaliSpellings[index], lexicon)
       : transliterateForeignWord(word, lexicon),
   );
 }

@@ -1,3 +1,4 @@
+import { clampValue, sumValues } from '../../math/numbers';
 import type { Lexicon } from '../lexicon';
 import {
   guessEnglishPhonemes,
@@ -42,8 +43,8 @@ const MAX_NEIGHBOUR_LOG_ODDS = 5;
 const MAX_CONTEXT_LOG_ODDS = 11;
 const CONTEXT_WORD_COUNT = 3;
 
-function clamp(value: number, limit: number): number {
-  return Math.max(-limit, Math.min(limit, value));
+function limitMagnitude(value: number, limit: number): number {
+  return clampValue(value, -limit, limit);
 }
 
 /** Returns the log odds of English for a word that the table lacks, from its letters. */
@@ -73,7 +74,7 @@ function analyzeWord(
   }
   const santali = readSantaliWord(segmentEverydayLatin(phonemes), lexicon);
   const letters = phonemes.replace(/[^a-z]/g, '');
-  const pronunciation = pronunciations.find(
+  const pronunciation = pronunciations.findWord(
     phonemes.replace(/’$/, '').replace(/’/g, "'"),
   );
   const listedLogOdds = santali.isAttested ? 0 : UNATTESTED_WORD_LOG_ODDS;
@@ -93,11 +94,10 @@ function getContextLogOdds(words: LatinWord[], index: number): number {
     ...words.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index),
     ...words.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT),
   ];
-  const sum = neighbours.reduce(
-    (total, word) => total + clamp(word.englishLogOdds, MAX_NEIGHBOUR_LOG_ODDS),
-    0,
+  const logOdds = neighbours.map(word =>
+    limitMagnitude(word.englishLogOdds, MAX_NEIGHBOUR_LOG_ODDS),
   );
-  return clamp(sum, MAX_CONTEXT_LOG_ODDS);
+  return limitMagnitude(sumValues(logOdds), MAX_CONTEXT_LOG_ODDS);
 }
 
 /** A final apostrophe is a quotation mark, unless it stood for a checked consonant. */

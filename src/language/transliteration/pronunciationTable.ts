@@ -7,7 +7,7 @@ interface Pronunciation {
 
 export interface PronunciationTable {
   /** `word` is lowercase. Returns null if the table lacks it. */
-  find(word: string): Pronunciation | null;
+  findWord(word: string): Pronunciation | null;
 }
 
 const LINE_FEED = 0x0a;
@@ -52,7 +52,7 @@ export function createPronunciationTable(
 ): PronunciationTable {
   let model: ArrayBuffer | undefined;
   return {
-    find(word) {
+    findWord(word) {
       model ??= loadModel() ?? new ArrayBuffer(0);
       return findPronunciation(model, word);
     },

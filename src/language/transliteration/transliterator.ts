@@ -47,7 +47,7 @@ function convertDigit(digit: string): string {
 }
 
 /** Hindi, Bengali and Odia recognizers use Latin letters for English words. */
-function getLanguages(
+function getLanguagesByScript(
   spokenLanguage?: SpokenLanguage,
 ): [LatinLanguage, IndicLanguage] {
   if (spokenLanguage === undefined) {
@@ -77,7 +77,8 @@ export function createTransliterator({
   const pronunciations = createPronunciationTable(loadPronunciationModel);
   return {
     transliterate(text, spokenLanguage) {
-      const [latinLanguage, indicLanguage] = getLanguages(spokenLanguage);
+      const [latinLanguage, indicLanguage] =
+        getLanguagesByScript(spokenLanguage);
       const withoutLatin = replaceWords(
         text.normalize('NFC'),
         LATIN_WORD,

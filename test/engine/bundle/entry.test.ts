@@ -19,7 +19,7 @@ const BUNDLE = readFileSync(
   path.resolve(__dirname, '../../../build/engine.js'),
   'utf8',
 );
-const ASCII = /^[\t\n -~]*$/;
+const ASCII_TEXT = /^[\t\n -~]*$/;
 
 /** A native host whose stores are empty and reject every write. */
 const HOST_SOURCE = `globalThis.SantaliKeyboardHost = {
@@ -42,12 +42,12 @@ let context: QuickJSContext;
 let nodes: Record<string, { x: number; y: number; label: string }>;
 let replies: string[];
 
-function evaluate(source: string) {
+function evaluateSource(source: string) {
   return context.unwrapResult(context.evalCode(source)).consume(context.dump);
 }
 
 function sendEvent(event: object) {
-  const reply = evaluate(
+  const reply = evaluateSource(
     `handleKeyboardEvent(${JSON.stringify(stringifyAsciiJson(event))}, 0)`,
   );
   const commands = JSON.parse(reply);
@@ -58,7 +58,7 @@ function sendEvent(event: object) {
   return commands;
 }
 
-function tap(nodeId: string) {
+function tapNode(nodeId: string) {
   const touch = {
     type: 'touch',
     pointerId: 0,
@@ -69,7 +69,7 @@ function tap(nodeId: string) {
 }
 
 function typeKeys(text: string) {
-  [...text].forEach(character => tap(`key:${character}`));
+  [...text].forEach(character => tapNode(`key:${character}`));
 }
 
 beforeEach(async () => {
@@ -81,8 +81,8 @@ beforeEach(async () => {
       context.newArrayBuffer(loadBuiltModel(context.getString(name))),
     )
     .consume(handle => context.setProp(context.global, 'loadModel', handle));
-  evaluate(HOST_SOURCE);
-  evaluate(BUNDLE);
+  evaluateSource(HOST_SOURCE);
+  evaluateSource(BUNDLE);
   sendEvent({ type: 'environment', environment: DEFAULT_ENVIRONMENT });
   sendEvent({
     type: 'show',
@@ -97,23 +97,26 @@ afterEach(() => context.dispose());
 test('in QuickJS, ᱡᱚᱦ suggests ᱡᱚᱦᱟᱨ, and a tap completes it', () => {
   typeKeys('ᱡᱚᱦ');
   expect(nodes['candidate:0'].label).toBe('ᱡᱚᱦᱟᱨ');
-  expect(tap('candidate:0')).toContainEqual({
+  expect(tapNode('candidate:0')).toContainEqual({
     type: 'insertText',
     text: 'ᱟᱨ ',
   });
 });
 
 test('in QuickJS, the globe leads to English suggestions', () => {
-  tap('globe');
+  tapNode('globe');
   typeKeys('tomorr');
   expect(nodes['candidate:0'].label).toBe('Tomorrow');
 });
 
 test('in QuickJS, Roman typing converts', () => {
   sendEvent({ type: 'activate', nodeId: 'globe', isLongPress: true });
-  tap('popup:roman');
+  tapNode('popup:roman');
   typeKeys('johar');
-  expect(tap('space')).toContainEqual({ type: 'insertText', text: 'ᱡᱚᱦᱟᱨ ' });
+  expect(tapNode('space')).toContainEqual({
+    type: 'insertText',
+    text: 'ᱡᱚᱦᱟᱨ ',
+  });
 });
 
 test('in QuickJS, backspace deletes a whole flag', () => {
@@ -121,7 +124,7 @@ test('in QuickJS, backspace deletes a whole flag', () => {
     type: 'textContext',
     context: getTextContext(createTextBuffer('🇮🇳🇮🇳')),
   });
-  expect(tap('backspace')).toContainEqual({
+  expect(tapNode('backspace')).toContainEqual({
     type: 'deleteText',
     length: 4,
     backspaceCount: 1,
@@ -130,13 +133,17 @@ test('in QuickJS, backspace deletes a whole flag', () => {
 
 test('rejected writes do not escape as exceptions', () => {
   typeKeys('ᱡᱚ');
-  tap('space');
-  tap('globe');
+  tapNode('space');
+  tapNode('globe');
   expect(() => sendEvent({ type: 'hide' })).not.toThrow();
 });
 
-test('the bundle and its replies are ASCII', () => {
+test('the bundle is ASCII', () => {
+  expect(ASCII_TEXT.test(BUNDLE)).toBe(true);
+});
+
+test('the replies are ASCII', () => {
   typeKeys('ᱡᱚ');
-  tap('emoji');
-  expect(ASCII.test(BUNDLE + replies.join(''))).toBe(true);
+  tapNode('emoji');
+  expect(ASCII_TEXT.test(replies.join(''))).toBe(true);
 });

@@ -33,14 +33,14 @@ describe.each([
 ] as const)('theme %s, high contrast %s', (theme, highContrast) => {
   test.each(Object.entries(PANEL_SETUPS))(
     'every label of %s reaches 4.5:1',
-    (_name, setUp) => {
+    (_name, setUpPanel) => {
       const driver = createKeyboardDriver({
         settings: { theme, highContrast },
       });
       const { backgroundColor } = driver
         .recordCommands(() => driver.focusField('text'))
         .find(({ type }) => type === 'resize');
-      setUp(driver);
+      setUpPanel(driver);
       const labels = getLabels(driver, backgroundColor);
       expect(labels.length).toBeGreaterThan(10);
       expect(

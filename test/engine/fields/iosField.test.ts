@@ -14,14 +14,19 @@ test.each([
   expect(driver.getText()).toBe('123');
 });
 
-test('enter shows the action and inserts a newline', () => {
-  const driver = createIosDriver({
-    fieldKind: createIosField({ returnKeyType: 7 }),
+describe('enter in a Send field', () => {
+  const fieldKind = createIosField({ returnKeyType: 7 });
+
+  test('shows the action', () => {
+    expect(createIosDriver({ fieldKind }).getNode('enter').label).toBe('Send');
   });
-  expect(driver.getNode('enter').label).toBe('Send');
-  expect(driver.recordCommands(() => driver.tap('enter'))).toContainEqual({
-    type: 'insertText',
-    text: '\n',
+
+  test('inserts a newline', () => {
+    const driver = createIosDriver({ fieldKind });
+    expect(driver.recordCommands(() => driver.tap('enter'))).toContainEqual({
+      type: 'insertText',
+      text: '\n',
+    });
   });
 });
 

@@ -117,9 +117,9 @@ test('a pad leads to the letters and back', () => {
 
 test.each(Object.entries(PANEL_SETUPS))(
   '%s draws Ol Chiki in the bundled font',
-  (_name, setUp) => {
+  (_name, setUpPanel) => {
     const driver = createKeyboardDriver({ settings: { uiLanguage: 'sat' } });
-    setUp(driver);
+    setUpPanel(driver);
     const items = (['keys', 'strip', 'overlay'] as const).flatMap(layer =>
       getTextItems(driver, layer),
     );
@@ -131,8 +131,13 @@ test.each(Object.entries(PANEL_SETUPS))(
   },
 );
 
-test('key neighbours follow the layout', () => {
-  expect(getKeyNeighbours('english', 'alphabet').get('s')).toBe('weadz');
-  expect(getKeyNeighbours('olchiki', 'alphabet').get('ᱥ')).toBe('ᱛᱤᱦᱯ');
-  expect(getKeyNeighbours('olchiki', 'phonetic').get('ᱣ')).toBe('ᱸᱧᱮᱥ');
-});
+test.each([
+  ['english', 'alphabet', 's', 'weadz'],
+  ['olchiki', 'alphabet', 'ᱥ', 'ᱛᱤᱦᱯ'],
+  ['olchiki', 'phonetic', 'ᱣ', 'ᱸᱧᱮᱥ'],
+] as const)(
+  'in %s, %s, the neighbours of %s are %s',
+  (language, arrangement, letter, expected) => {
+    expect(getKeyNeighbours(language, arrangement).get(letter)).toBe(expected);
+  },
+);

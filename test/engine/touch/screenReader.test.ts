@@ -6,21 +6,30 @@ function createReaderDriver(settings = {}) {
     settings,
     environment: { isScreenReaderEnabled: true },
   });
-  const activate = (nodeId: string, isLongPress = false) =>
+  const activateNode = (nodeId: string, isLongPress = false) =>
     driver.host.sendEvent({ type: 'activate', nodeId, isLongPress });
-  return { driver, activate };
+  return { driver, activateNode };
 }
 
-test.each(Object.entries(PANEL_SETUPS))(
-  'each node of %s has a name and a unique id',
-  (_name, setUp) => {
-    const { driver } = createReaderDriver();
-    setUp(driver);
-    const nodes = Object.values(driver.host.layers).flatMap(
-      layer => layer.nodes,
-    );
-    expect(nodes.filter(({ label }) => label.trim() === '')).toEqual([]);
-    expect(new Set(nodes.map(({ id }) => id)).size).toBe(nodes.length);
+describe.each(Object.entries(PANEL_SETUPS))(
+  'each node of %s',
+  (_name, setUpPanel) => {
+    function listNodes() {
+      const { driver } = createReaderDriver();
+      setUpPanel(driver);
+      return Object.values(driver.host.layers).flatMap(layer => layer.nodes);
+    }
+
+    test('has a name', () => {
+      expect(listNodes().filter(({ label }) => label.trim() === '')).toEqual(
+        [],
+      );
+    });
+
+    test('has a unique id', () => {
+      const nodes = listNodes();
+      expect(new Set(nodes.map(({ id }) => id)).size).toBe(nodes.length);
+    });
   },
 );
 
@@ -36,39 +45,44 @@ test.each([
 });
 
 test('an activated key is typed once, even if its touch passes through', () => {
-  const { driver, activate } = createReaderDriver();
+  const { driver, activateNode } = createReaderDriver();
   driver.touch('down', 'key:ᱚ');
-  activate('key:ᱚ');
+  activateNode('key:ᱚ');
   driver.touch('up', 'key:ᱚ');
   expect(driver.getText()).toBe('ᱚ');
 });
 
 test('an activated backspace does not repeat', () => {
-  const { driver, activate } = createReaderDriver();
+  const { driver, activateNode } = createReaderDriver();
   driver.setText('abc');
-  activate('backspace');
+  activateNode('backspace');
   driver.host.clock.advance(2000);
   expect(driver.getText()).toBe('ab');
 });
 
-test('a long-press action lists named variants, which can be activated', () => {
-  const { driver, activate } = createReaderDriver();
-  activate('key:ᱜ', true);
+test('a long-press action lists named variants', () => {
+  const { driver, activateNode } = createReaderDriver();
+  activateNode('key:ᱜ', true);
   expect(driver.getNode('popup:ᱜᱼ').label).toBe('Ag, Phaarkaa');
-  activate('popup:ᱜᱼ');
+});
+
+test('an activated variant is typed and closes its popup', () => {
+  const { driver, activateNode } = createReaderDriver();
+  activateNode('key:ᱜ', true);
+  activateNode('popup:ᱜᱼ');
   expect([driver.getText(), driver.hasNode('key:ᱜ')]).toEqual(['ᱜᱼ', true]);
 });
 
 test('the close node leaves a popup', () => {
-  const { driver, activate } = createReaderDriver();
-  activate('key:ᱜ', true);
-  activate('popup:close');
+  const { driver, activateNode } = createReaderDriver();
+  activateNode('key:ᱜ', true);
+  activateNode('popup:close');
   expect([driver.getText(), driver.hasNode('key:ᱜ')]).toEqual(['', true]);
 });
 
 test('a language change is announced', () => {
-  const { driver, activate } = createReaderDriver();
-  expect(driver.recordCommands(() => activate('globe'))).toContainEqual({
+  const { driver, activateNode } = createReaderDriver();
+  expect(driver.recordCommands(() => activateNode('globe'))).toContainEqual({
     type: 'announce',
     text: 'English',
   });

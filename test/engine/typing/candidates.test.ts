@@ -178,10 +178,15 @@ describe('a long press on a candidate', () => {
     return driver;
   }
 
-  test('removes the word for good once confirmed', () => {
+  test('removes the word once confirmed', () => {
     const driver = openRemovalDialog();
     driver.tap('popup:remove');
     expect(driver.getSuggestions()).not.toContain('ᱡᱚᱦᱟᱨ');
+  });
+
+  test('keeps the word removed after a restart', () => {
+    const driver = openRemovalDialog();
+    driver.tap('popup:remove');
     driver.restartKeyboard();
     expect(driver.getSuggestions()).not.toContain('ᱡᱚᱦᱟᱨ');
   });

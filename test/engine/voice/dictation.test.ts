@@ -3,7 +3,7 @@ import { createVoiceDriver } from '../../support/voiceDriver';
 
 jest.useFakeTimers();
 
-async function dictate(text, settings) {
+async function dictateText(text, settings) {
   const driver = createVoiceDriver(
     { scripts: replaceScripts({ partials: [text], final: text }) },
     { settings },
@@ -17,7 +17,7 @@ describe('the inserted text', () => {
   test.each(['johar', 'जोहार', 'জহার', 'ᱡᱚᱦᱟᱨ'])(
     'Santali recognized as %s is written in Ol Chiki',
     async text => {
-      const driver = await dictate(text, { voiceLanguage: 'sat' });
+      const driver = await dictateText(text, { voiceLanguage: 'sat' });
 
       expect(driver.getText()).toBe('ᱡᱚᱦᱟᱨ');
     },
@@ -29,13 +29,13 @@ describe('the inserted text', () => {
     ['bn', 'নমস্কার'],
     ['or', 'ନମସ୍କାର'],
   ])('%s is inserted as recognized', async (voiceLanguage, text) => {
-    const driver = await dictate(text, { voiceLanguage });
+    const driver = await dictateText(text, { voiceLanguage });
 
     expect(driver.getText()).toBe(text);
   });
 
   test('English is written in Ol Chiki when Settings asks for it', async () => {
-    const driver = await dictate('Ol Chiki', {
+    const driver = await dictateText('Ol Chiki', {
       voiceLanguage: 'en',
       transliterateVoice: true,
     });
@@ -44,13 +44,13 @@ describe('the inserted text', () => {
   });
 
   test('it is NFC', async () => {
-    const driver = await dictate('cafe\u0301', { voiceLanguage: 'en' });
+    const driver = await dictateText('cafe\u0301', { voiceLanguage: 'en' });
 
     expect(driver.getText()).toBe('caf\u00e9');
   });
 
   test('a space separates it from the previous word', async () => {
-    const driver = await dictate('hello', { voiceLanguage: 'en' });
+    const driver = await dictateText('hello', { voiceLanguage: 'en' });
 
     await driver.startListening();
     await driver.stopListening();
@@ -59,13 +59,15 @@ describe('the inserted text', () => {
   });
 
   test('the keys return after it', async () => {
-    const driver = await dictate('hello', { voiceLanguage: 'en' });
+    const driver = await dictateText('hello', { voiceLanguage: 'en' });
 
     expect(driver.hasNode('space')).toBe(true);
   });
 
   test('none of it is learned', async () => {
-    const driver = await dictate('ᱯᱷᱩᱞᱴᱩᱥᱤ ᱯᱷᱩᱞᱴᱩᱥᱤ', { voiceLanguage: 'sat' });
+    const driver = await dictateText('ᱯᱷᱩᱞᱴᱩᱥᱤ ᱯᱷᱩᱞᱴᱩᱥᱤ', {
+      voiceLanguage: 'sat',
+    });
 
     driver.hideKeyboard();
 
@@ -199,7 +201,7 @@ describe('the language', () => {
     expect(getSelectedChipIds(driver)).toEqual(['voice:bn']);
   });
 
-  test('a later change of the default in Settings wins over the chip', async () => {
+  test('a later change of the default in Settings overrides the chip', async () => {
     const driver = createVoiceDriver();
     await driver.startListening();
     await driver.tapButton('voice:bn');

@@ -9,7 +9,7 @@ jest.useFakeTimers();
 
 const FAILURE_MESSAGE = "Couldn't transcribe — try again";
 
-async function listenTo(script) {
+async function playSpeechScript(script) {
   const driver = createVoiceDriver(
     { scripts: replaceScripts(script) },
     { settings: { voiceLanguage: 'en' } },
@@ -19,14 +19,14 @@ async function listenTo(script) {
 }
 
 test('a recognizer error shows the failure message and inserts nothing', async () => {
-  const driver = await listenTo({ partials: [], error: 'failed' });
+  const driver = await playSpeechScript({ partials: [], error: 'failed' });
 
   expect(driver.getStatusText()).toBe(FAILURE_MESSAGE);
   expect(driver.getText()).toBe('');
 });
 
 test('5 s of silence stops the recording', async () => {
-  const driver = await listenTo({ partials: [] });
+  const driver = await playSpeechScript({ partials: [] });
 
   await driver.advanceTime(SILENCE_TIMEOUT_MS);
 
@@ -35,7 +35,7 @@ test('5 s of silence stops the recording', async () => {
 });
 
 test('a repeated partial result counts as silence', async () => {
-  const driver = await listenTo({ partials: Array(40).fill('hello') });
+  const driver = await playSpeechScript({ partials: Array(40).fill('hello') });
 
   await driver.advanceTime(SILENCE_TIMEOUT_MS + 200);
 
@@ -43,7 +43,7 @@ test('a repeated partial result counts as silence', async () => {
 });
 
 test('speech without partial results does not count as silence', async () => {
-  const driver = await listenTo({ partials: [] });
+  const driver = await playSpeechScript({ partials: [] });
 
   driver.host.sendEvent({
     type: 'speechActivity',
@@ -56,7 +56,7 @@ test('speech without partial results does not count as silence', async () => {
 });
 
 test('30 s of unbroken speech times out and inserts nothing', async () => {
-  const driver = await listenTo({
+  const driver = await playSpeechScript({
     partials: Array.from({ length: 60 }, (_, index) => `word${index}`),
   });
   await driver.advanceTime(LISTENING_TIMEOUT_MS - 2000);
@@ -69,7 +69,7 @@ test('30 s of unbroken speech times out and inserts nothing', async () => {
 });
 
 test('a partial transcript survives a timeout and can be inserted', async () => {
-  const driver = await listenTo({ partials: ['good morning'] });
+  const driver = await playSpeechScript({ partials: ['good morning'] });
   await driver.advanceTime(SILENCE_TIMEOUT_MS + 200);
 
   await driver.tapButton('voice:insert');
@@ -78,7 +78,7 @@ test('a partial transcript survives a timeout and can be inserted', async () => 
 });
 
 test('a recognizer that never answers Stop times out', async () => {
-  const driver = await listenTo({ partials: [] });
+  const driver = await playSpeechScript({ partials: [] });
 
   await driver.stopListening();
   await driver.advanceTime(SILENCE_TIMEOUT_MS);
@@ -87,7 +87,7 @@ test('a recognizer that never answers Stop times out', async () => {
 });
 
 test('an empty final result is a failure', async () => {
-  const driver = await listenTo({ partials: [], final: ' ' });
+  const driver = await playSpeechScript({ partials: [], final: ' ' });
 
   await driver.stopListening();
 
@@ -95,7 +95,7 @@ test('an empty final result is a failure', async () => {
 });
 
 test('the mic button after a failure listens again', async () => {
-  const driver = await listenTo({ partials: [], error: 'failed' });
+  const driver = await playSpeechScript({ partials: [], error: 'failed' });
   driver.speech.setup.scripts = replaceScripts({ partials: [] });
 
   await driver.tapButton('voice:start');
@@ -104,7 +104,7 @@ test('the mic button after a failure listens again', async () => {
 });
 
 test('losing the connection while listening shows the offline message', async () => {
-  const driver = await listenTo({ partials: [], error: 'offline' });
+  const driver = await playSpeechScript({ partials: [], error: 'offline' });
 
   expect(driver.getStatusText()).toBe(
     'Voice input needs an internet connection',

@@ -1,12 +1,11 @@
-import { createKeyboardDriver } from '../../../dev/headless';
 import {
   serializeTranscript,
   TRANSCRIPT_LIFETIME_MS,
 } from '../../../src/engine/voice/transcriptFile';
-
-function createIosDriver(options = {}) {
-  return createKeyboardDriver({ environment: { platform: 'ios' }, ...options });
-}
+import {
+  createIosDriver,
+  createIosField,
+} from '../../support/keyboardFixtures';
 
 function sendTranscript(driver, timeMs = driver.host.clock.timeMs) {
   const event = {
@@ -88,7 +87,9 @@ test('a transcript that expires while offered is not inserted', () => {
 });
 
 test('a transcript is not offered in a password field', () => {
-  const driver = createIosDriver({ fieldKind: 'password' });
+  const driver = createIosDriver({
+    fieldKind: createIosField({ isSecureTextEntry: true }),
+  });
 
   sendTranscript(driver);
 

@@ -11,17 +11,19 @@ test('finds every row of the model', () => {
     .split('\n')
     .map(row => row.split('\t'));
   expect(
-    rows.filter(([word, phonemes]) => table.find(word)?.phonemes !== phonemes),
+    rows.filter(
+      ([word, phonemes]) => table.findWord(word)?.phonemes !== phonemes,
+    ),
   ).toEqual([]);
 });
 
 test.each(['', 'schoo', 'zzzz', 'ᱚ'])('finds nothing for "%s"', word => {
-  expect(table.find(word)).toBeNull();
+  expect(table.findWord(word)).toBeNull();
 });
 
 test('finds nothing in a truncated row', () => {
   const truncatedModel = new TextEncoder().encode('school\tsk');
   expect(
-    createPronunciationTable(() => truncatedModel.buffer).find('school'),
+    createPronunciationTable(() => truncatedModel.buffer).findWord('school'),
   ).toBeNull();
 });

@@ -14,8 +14,8 @@ const { transliterate: transliterateByRule } = createTransliterator({
 });
 
 function listLetters(pattern: RegExp) {
-  return Array.from({ length: 0x20000 }, (_, code) =>
-    String.fromCodePoint(code),
+  return Array.from({ length: 0x20000 }, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
   ).filter(
     character => pattern.test(character) && LETTER_OR_DIGIT.test(character),
   );

@@ -6,7 +6,7 @@ import {
 import { parseGloss } from '../../../scripts/dictionary/parseGloss';
 import { createCorpus } from '../../support/dictionaryFixtures';
 
-function createRow(sourceId, spelling, gloss) {
+function createSourceRow(sourceId, spelling, gloss) {
   return {
     sourceId,
     spelling,
@@ -35,8 +35,8 @@ function deriveEntries(rows, { frequencies = {}, corrections = [] } = {}) {
 
 test('a modern sense precedes one from 1899', () => {
   const rows = [
-    createRow('campbell', 'ᱥᱮᱨᱢᱟ', 'heaven'),
-    createRow('odisha', 'ᱥᱮᱨᱢᱟ', 'year'),
+    createSourceRow('campbell', 'ᱥᱮᱨᱢᱟ', 'heaven'),
+    createSourceRow('odisha', 'ᱥᱮᱨᱢᱟ', 'year'),
   ];
 
   expect(deriveEntries(rows)).toMatchObject([
@@ -46,9 +46,9 @@ test('a modern sense precedes one from 1899', () => {
 
 test('a sense that two sources share comes first, once', () => {
   const rows = [
-    createRow('odisha', 'ᱥᱮᱨᱢᱟ', 'year'),
-    createRow('wiktionary', 'ᱥᱮᱨᱢᱟ', 'sky'),
-    createRow('campbell', 'ᱥᱮᱨᱢᱟ', 'the sky'),
+    createSourceRow('odisha', 'ᱥᱮᱨᱢᱟ', 'year'),
+    createSourceRow('wiktionary', 'ᱥᱮᱨᱢᱟ', 'sky'),
+    createSourceRow('campbell', 'ᱥᱮᱨᱢᱟ', 'the sky'),
   ];
 
   expect(deriveEntries(rows)).toMatchObject([
@@ -58,8 +58,8 @@ test('a sense that two sources share comes first, once', () => {
 
 test('a bare or inflected verb repeats the marked verb', () => {
   const rows = [
-    createRow('gatitos', 'ᱚᱞ', 'write; wrote'),
-    createRow('wiktionary', 'ᱚᱞ', 'to write'),
+    createSourceRow('gatitos', 'ᱚᱞ', 'write; wrote'),
+    createSourceRow('wiktionary', 'ᱚᱞ', 'to write'),
   ];
 
   expect(deriveEntries(rows)).toMatchObject([
@@ -69,8 +69,8 @@ test('a bare or inflected verb repeats the marked verb', () => {
 
 test('similar spellings with one meaning fold into the most frequent', () => {
   const rows = [
-    createRow('wiktionary', 'ᱵᱳᱦᱳᱜ', 'head'),
-    createRow('campbell', 'ᱵᱚᱦᱚᱜ', 'the head'),
+    createSourceRow('wiktionary', 'ᱵᱳᱦᱳᱜ', 'head'),
+    createSourceRow('campbell', 'ᱵᱚᱦᱚᱜ', 'the head'),
   ];
 
   expect(
@@ -80,8 +80,8 @@ test('similar spellings with one meaning fold into the most frequent', () => {
 
 test('similar spellings with different meanings stay apart', () => {
   const rows = [
-    createRow('odisha', 'ᱠᱳᱞ', 'to send'),
-    createRow('campbell', 'ᱠᱚᱞ', 'a machine'),
+    createSourceRow('odisha', 'ᱠᱳᱞ', 'to send'),
+    createSourceRow('campbell', 'ᱠᱚᱞ', 'a machine'),
   ];
 
   expect(deriveEntries(rows).map(entry => entry.headword)).toEqual([
@@ -97,19 +97,23 @@ test.each([
   'with the corpus %j, a converted spelling is confirmed: %s',
   (frequencies, isSpellingConfirmed) => {
     expect(
-      deriveEntries([createRow('campbell', 'ᱛᱟᱹᱵᱩᱡ', 'damp')], { frequencies }),
+      deriveEntries([createSourceRow('campbell', 'ᱛᱟᱹᱵᱩᱡ', 'damp')], {
+        frequencies,
+      }),
     ).toMatchObject([{ isSpellingConfirmed }]);
   },
 );
 
 test('a GATITOS spelling that no text has is dropped', () => {
-  expect(deriveEntries([createRow('gatitos', 'ᱦᱚᱢᱚ', 'body')])).toEqual([]);
+  expect(deriveEntries([createSourceRow('gatitos', 'ᱦᱚᱢᱚ', 'body')])).toEqual(
+    [],
+  );
 });
 
 test('a GATITOS inflection of another headword is dropped', () => {
   const rows = [
-    createRow('odisha', 'ᱧᱮᱞ', 'to see'),
-    createRow('gatitos', 'ᱧᱮᱞᱛᱮ', 'monitor'),
+    createSourceRow('odisha', 'ᱧᱮᱞ', 'to see'),
+    createSourceRow('gatitos', 'ᱧᱮᱞᱛᱮ', 'monitor'),
   ];
 
   expect(
@@ -117,18 +121,18 @@ test('a GATITOS inflection of another headword is dropped', () => {
   ).toMatchObject([{ headword: 'ᱧᱮᱞ' }]);
 });
 
-test('an unseconded GATITOS term is dropped when another word translates it', () => {
+test('a term from GATITOS alone is dropped when another word translates it', () => {
   const rows = [
-    createRow('odisha', 'ᱵᱟᱯᱞᱟ', 'marriage'),
-    createRow('gatitos', 'ᱵᱟᱯᱞᱟ', 'divorce; wedding'),
-    createRow('campbell', 'ᱵᱟᱯᱟᱜᱽ', 'divorce'),
+    createSourceRow('odisha', 'ᱵᱟᱯᱞᱟ', 'marriage'),
+    createSourceRow('gatitos', 'ᱵᱟᱯᱞᱟ', 'divorce; wedding'),
+    createSourceRow('campbell', 'ᱵᱟᱯᱟᱜᱽ', 'divorce'),
   ];
 
   expect(deriveEntries(rows)[0].senses).toEqual(['marriage', 'wedding']);
 });
 
 describe('a correction', () => {
-  const rows = [createRow('campbell', 'ᱠᱟᱱᱟ', 'blind; a hole')];
+  const rows = [createSourceRow('campbell', 'ᱠᱟᱱᱟ', 'blind; a hole')];
 
   test('puts its senses first and marks a new one as model-labelled', () => {
     const corrections = [createCorrection('ᱠᱟᱱᱟ', 'is')];

@@ -35,7 +35,7 @@ test.each([
   ['muddy. Scottice, clarty', 'muddy'],
   ['a semi-Hinduized caste of aborigines', 'Adivasi community'],
   ['a Mahomedan festival', 'Muslim festival'],
-  ['to dig, the name of an Ol Chiki letter, .', 'to dig'],
+  ['to sweep, name of the Ol Chiki letter, .', 'to sweep'],
 ])('"%s" becomes "%s"', (gloss, term) => {
   expect(listTerms(gloss)).toEqual([[term]]);
 });

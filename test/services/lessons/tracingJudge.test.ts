@@ -1,5 +1,5 @@
 import {
-  addWobble,
+  addJitter,
   createSpiral,
   createZigzag,
   traceGlyph,
@@ -20,7 +20,7 @@ function findPassingCharacters(getStrokes) {
 
 test('an unsteady trace of every letter and digit passes', () => {
   expect(
-    findPassingCharacters(character => addWobble(TRACES[character], 0.035, 1)),
+    findPassingCharacters(character => addJitter(TRACES[character], 0.035, 1)),
   ).toEqual(CHARACTERS);
 });
 

@@ -60,13 +60,13 @@ function createIndicRules(): SpellingRule[] {
 /** A Hindi or Bengali recognizer writes a checked consonant as a plain stop. */
 function createSantaliIndicRules(): SpellingRule[] {
   // An aspirate, a doubled stop and a marked one are no candidates.
-  const getContext = (stop: string): string =>
+  const getNextCharacters = (stop: string): string =>
     NOT_VOWEL.replace(new RegExp(`[h’${stop}]`, 'g'), '');
   return [
-    [VOWEL, 'k', getContext('k'), { ᱠ: 0, ᱜ: 2 }],
-    [VOWEL, 'c', getContext('c'), { ᱪ: 0, ᱡ: 2 }],
-    [VOWEL, 't', getContext('t'), { ᱛ: 0, ᱫ: 3 }],
-    [VOWEL, 'p', getContext('p'), { ᱯ: 0, ᱵ: 2 }],
+    [VOWEL, 'k', getNextCharacters('k'), { ᱠ: 0, ᱜ: 2 }],
+    [VOWEL, 'c', getNextCharacters('c'), { ᱪ: 0, ᱡ: 2 }],
+    [VOWEL, 't', getNextCharacters('t'), { ᱛ: 0, ᱫ: 3 }],
+    [VOWEL, 'p', getNextCharacters('p'), { ᱯ: 0, ᱵ: 2 }],
     [VOWEL, 'k', 'a', { ᱠ: 0, ᱜᱼ: 3 }],
     [VOWEL, 'g', 'a', { ᱜ: 0, ᱜᱼ: 1 }],
     [VOWEL, 'd', 'a', { ᱫ: 0, ᱫᱼ: 2 }],
