@@ -8,7 +8,12 @@ import { PlatformContext } from './context/PlatformContext';
 import { ThemeProvider, useTheme } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
 import { AppNavigator } from './navigation/AppNavigator';
+import { ErrorScreen } from './screens/error/ErrorScreen';
 import type { PlatformServices } from './services/platform';
+
+function renderErrorScreen(retryRender: () => void): ReactElement {
+  return <ErrorScreen onRetry={retryRender} />;
+}
 
 /** Edge-to-edge windows do not resize for the system keyboard, so the whole app avoids it here. */
 function AppWindow(): ReactElement {
@@ -17,7 +22,7 @@ function AppWindow(): ReactElement {
     <GestureHandlerRootView style={tw`flex-1 bg-background`}>
       <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
         <ToastProvider>
-          <ErrorBoundary>
+          <ErrorBoundary renderFallback={renderErrorScreen}>
             <AppNavigator />
           </ErrorBoundary>
         </ToastProvider>

@@ -127,6 +127,10 @@ export function SystemKeyboard({
     if (json !== null) {
       sendEvent({ type: 'transcript', json });
     }
+    // iOS reports the keyboard as selected once it has appeared in the app.
+    if (platform === 'ios' && device.inputMethodStatus.getValue().isEnabled) {
+      device.inputMethodStatus.setValue({ isEnabled: true, isSelected: true });
+    }
     device.isSystemKeyboardVisible.setValue(true);
     document.addEventListener('selectionchange', reportExternalChange);
     document.addEventListener('pointerdown', reportExternalChange, true);
@@ -136,7 +140,7 @@ export function SystemKeyboard({
       device.isSystemKeyboardVisible.setValue(false);
       sendEvent({ type: 'hide' });
     };
-  }, [device, field, fieldKind, isForeground, sendEvent]);
+  }, [device, field, fieldKind, isForeground, platform, sendEvent]);
 
   function sendTouch(phase: TouchPhase, event: PointerEvent): void {
     const { pointerId, currentTarget } = event;

@@ -1,3 +1,4 @@
+import type { InputMethodStatus } from '../../src/services/platform';
 import { STORE_NAMES, type FakeDevice } from '../fakes/fakeDevice';
 import type { StoredValue } from '../fakes/memoryStore';
 
@@ -5,17 +6,29 @@ export const STORAGE_KEY = 'santali-keyboard-preview';
 
 type SavedEntry = [key: string, value: string | number[]];
 
+interface SavedDevice {
+  stores?: Record<string, SavedEntry[]>;
+  inputMethodStatus?: InputMethodStatus;
+}
+
 function encodeEntry([key, value]: [string, StoredValue]): SavedEntry {
   return [key, typeof value === 'string' ? value : [...new Uint8Array(value)]];
 }
 
-/** Restores the stores from the browser's storage, and saves them when the page closes. */
-export function persistStores({ stores, isForeground }: FakeDevice): void {
-  const savedStores: Record<string, SavedEntry[]> = JSON.parse(
+/** Restores the stores and the setup status from the browser's storage, and saves them when the page closes. */
+export function persistStores({
+  stores,
+  isForeground,
+  inputMethodStatus,
+}: FakeDevice): void {
+  const saved: SavedDevice = JSON.parse(
     localStorage.getItem(STORAGE_KEY) ?? '{}',
   );
+  inputMethodStatus.setValue(
+    saved.inputMethodStatus ?? inputMethodStatus.getValue(),
+  );
   for (const name of STORE_NAMES) {
-    for (const [key, value] of savedStores[name] ?? []) {
+    for (const [key, value] of saved.stores?.[name] ?? []) {
       stores[name].values.set(
         key,
         typeof value === 'string' ? value : new Uint8Array(value).buffer,
@@ -30,7 +43,10 @@ export function persistStores({ stores, isForeground }: FakeDevice): void {
     ]);
     localStorage.setItem(
       STORAGE_KEY,
-      JSON.stringify(Object.fromEntries(entries)),
+      JSON.stringify({
+        stores: Object.fromEntries(entries),
+        inputMethodStatus: inputMethodStatus.getValue(),
+      }),
     );
   });
 }

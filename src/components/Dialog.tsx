@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -21,6 +21,14 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { tw } = useTheme();
   const isMotionReduced = useReducedMotion();
+
+  // A modal is outside the app's keyboard avoidance, so the keyboard could cover its buttons.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return (
     <Modal
       transparent
@@ -44,7 +52,10 @@ export function Dialog({
             FLOATING_SHADOW,
           ]}
         >
-          <ScrollView contentContainerStyle={tw`gap-3 p-6`}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-3 p-6`}
+          >
             <AppText role="heading" variant="heading" size={20}>
               {title}
             </AppText>

@@ -1,23 +1,17 @@
-import {
-  Component,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useStrings } from '../context/LocalizationContext';
-import { commonStrings } from '../localization/commonStrings';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** `retryRender` mounts `children` again. */
+  renderFallback: (retryRender: () => void) => ReactNode;
+}
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Replaces a tree that failed to render with an error screen. */
+/** Replaces a tree that failed to render with a fallback. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  ErrorBoundaryProps,
   ErrorBoundaryState
 > {
   state: ErrorBoundaryState = { hasError: false };
@@ -27,26 +21,8 @@ export class ErrorBoundary extends Component<
   }
 
   render(): ReactNode {
-    return this.state.hasError ? (
-      <ErrorScreen onRetry={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
-    );
+    return this.state.hasError
+      ? this.props.renderFallback(() => this.setState({ hasError: false }))
+      : this.props.children;
   }
-}
-
-function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  const strings = useStrings(commonStrings);
-  return (
-    <Screen hasBottomInset>
-      <EmptyState
-        icon="construct"
-        tone="warning"
-        title={strings.errorTitle}
-        message={strings.errorMessage}
-      >
-        <Button icon="refresh" label={strings.tryAgain} onPress={onRetry} />
-      </EmptyState>
-    </Screen>
-  );
 }

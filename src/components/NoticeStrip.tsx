@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
@@ -12,6 +13,8 @@ interface NoticeStripProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Set it where the strip answers something that the user just did. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,13 +24,14 @@ export function NoticeStrip({
   tone = 'warning',
   icon = 'alert-circle',
   action,
+  isAnnounced = false,
   style,
 }: NoticeStripProps): ReactElement {
   const { tw } = useTheme();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View
-      aria-live="polite"
       style={[
         tw`flex-row items-center pl-3 rounded-button bg-${background}`,
         style,

@@ -15,7 +15,7 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row items-center min-h-14 pl-4 pr-2 pt-2`}>
+    <View style={tw`flex-row items-center min-h-15 pl-4 pr-2 pt-2 pb-1`}>
       <AppText role="heading" variant="title" style={tw`flex-1`}>
         {title}
       </AppText>

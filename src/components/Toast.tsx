@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '../styles/shadows';
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
@@ -16,10 +16,7 @@ interface ToastProps {
 export function Toast({ message, action }: ToastProps): ReactElement {
   const { tw } = useTheme();
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message],
-  );
+  useAnnouncement(message);
 
   return (
     <FadeIn

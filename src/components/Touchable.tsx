@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactElement } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,12 +23,23 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: a button role, a 48 dp target and press feedback. */
 export function Touchable({
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    // A screen stays touchable while it leaves, so a double tap would navigate twice.
+    if (navigation?.isFocused() ?? true) {
+      onPress?.(event);
+    }
+  }
+
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       style={({ pressed }) => [TARGET_STYLE, style, pressed && PRESSED_STYLE]}
     />
   );

@@ -6,7 +6,7 @@ export const TONES = {
   success: { background: 'successTint', foreground: 'success' },
   warning: { background: 'warningTint', foreground: 'warning' },
   error: { background: 'errorTint', foreground: 'error' },
-  muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
+  muted: { background: 'border', foreground: 'textSecondary' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type Tone = keyof typeof TONES;

@@ -22,6 +22,7 @@ export const commonStrings = defineStrings({
     close: 'Close',
     clearSearch: 'Clear search',
     copied: 'Copied',
+    copyFailed: 'Couldn’t copy',
     moreOptions: 'More options',
     tryAgain: 'Try again',
     interfaceLanguage: 'App language',
@@ -29,7 +30,7 @@ export const commonStrings = defineStrings({
     setupUnfinished: 'Santali Keyboard isn’t set up yet.',
     finishSetup: 'Set up',
     errorTitle: 'Something went wrong',
-    errorMessage: 'Your notes and lessons are safe.',
+    errorMessage: 'Your notes are safe.',
   },
   sat: {
     appName: 'ᱥᱟᱱᱛᱟᱲᱤ ᱠᱤᱵᱚᱰ',
@@ -45,6 +46,7 @@ export const commonStrings = defineStrings({
     close: 'ᱵᱚᱸᱫᱚᱭ ᱢᱮ',
     clearSearch: 'ᱥᱮᱸᱫᱽᱨᱟ ᱯᱷᱟᱨᱪᱟᱭ ᱢᱮ',
     copied: 'ᱱᱚᱠᱚᱞ ᱮᱱᱟ',
+    copyFailed: 'ᱵᱟᱝ ᱱᱚᱠᱚᱞ ᱞᱮᱱᱟ',
     moreOptions: 'ᱟᱨᱦᱚᱸ ᱵᱟᱪᱷᱟᱣ',
     tryAgain: 'ᱫᱩᱦᱲᱟᱹ ᱠᱩᱨᱩᱢᱩᱴᱩᱭ ᱢᱮ',
     interfaceLanguage: 'ᱮᱯ ᱨᱮᱭᱟᱜ ᱯᱟᱹᱨᱥᱤ',
@@ -52,6 +54,6 @@ export const commonStrings = defineStrings({
     setupUnfinished: 'ᱥᱟᱱᱛᱟᱲᱤ ᱠᱤᱵᱚᱰ ᱵᱟᱝ ᱥᱟᱡᱟᱣ ᱟᱠᱟᱱᱟ ᱾',
     finishSetup: 'ᱥᱟᱡᱟᱣ ᱢᱮ',
     errorTitle: 'ᱪᱮᱫ ᱪᱚ ᱵᱷᱩᱞ ᱦᱩᱭᱮᱱᱟ',
-    errorMessage: 'ᱟᱢᱟᱜ ᱚᱞ ᱟᱨ ᱯᱟᱲᱦᱟᱣ ᱠᱚ ᱴᱷᱤᱠ ᱢᱮᱱᱟᱜᱼᱟ ᱾',
+    errorMessage: 'ᱟᱢᱟᱜ ᱚᱞ ᱠᱚ ᱴᱷᱤᱠ ᱢᱮᱱᱟᱜᱼᱟ ᱾',
   },
 });

@@ -9,6 +9,8 @@ export function createDictationService(
   speech: SpeechModule,
   appGroup: AppGroupModule,
 ): DictationService {
+  // The launch URL never changes, so a later subscriber would start a recording again.
+  let wasLaunchUrlRead = false;
   return {
     speech: {
       getStatus: () => speech.getStatus(),
@@ -27,7 +29,10 @@ export function createDictationService(
       },
     },
     subscribeToUrls(listener) {
-      Linking.getInitialURL().then(url => url && listener(url));
+      if (!wasLaunchUrlRead) {
+        wasLaunchUrlRead = true;
+        Linking.getInitialURL().then(url => url && listener(url));
+      }
       const subscription = Linking.addEventListener('url', ({ url }) =>
         listener(url),
       );

@@ -51,6 +51,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen
           name="Lesson"
           component={LessonScreen}
+          // A tracing stroke that starts near the edge would swipe the screen away.
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Dictation" component={DictationScreen} />

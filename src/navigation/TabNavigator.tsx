@@ -5,12 +5,15 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Screen, ScreenContainer } from 'react-native-screens';
 
 import { useTheme } from '../context/ThemeContext';
 import { useIsSystemKeyboardVisible } from '../hooks/useIsSystemKeyboardVisible';
 import type { TabName } from './routes';
 import { TabBar } from './TabBar';
+
+const ACTIVITY_STATES = { detached: 0, shown: 2 } as const;
 
 /** Mounts each tab on its first visit and keeps it mounted, so that it keeps its state. */
 function TabNavigator({ children }: { children: ReactNode }): ReactElement {
@@ -34,13 +37,26 @@ function TabNavigator({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <NavigationContent>
-      {state.routes
-        .filter(({ key }) => visitedKeys.includes(key))
-        .map(({ key }) => (
-          <View key={key} style={key === selectedKey ? tw`flex-1` : tw`hidden`}>
-            {descriptors[key].render()}
-          </View>
-        ))}
+      {/* With `display: none`, iOS would destroy a hidden tab's native views. */}
+      <ScreenContainer enabled hasTwoStates style={tw`flex-1`}>
+        {state.routes
+          .filter(({ key }) => visitedKeys.includes(key))
+          .map(({ key }) => (
+            <Screen
+              key={key}
+              enabled
+              activityState={
+                key === selectedKey
+                  ? ACTIVITY_STATES.shown
+                  : ACTIVITY_STATES.detached
+              }
+              aria-hidden={key !== selectedKey}
+              style={StyleSheet.absoluteFill}
+            >
+              {descriptors[key].render()}
+            </Screen>
+          ))}
+      </ScreenContainer>
       {!isKeyboardVisible && (
         <TabBar
           tabNames={state.routes.map(({ name }) => name as TabName)}

@@ -27,6 +27,18 @@ test('before setup, a learner types a word on the in-app keyboard, copies it and
   ]);
 });
 
+test('in landscape, a result is visible beside the in-app keyboard', async () => {
+  const page = await startPhone({ width: 740, height: 360 });
+  await openTab(page, 'Dictionary');
+  await page.getByLabel('Show Ol Chiki keyboard').click();
+  for (const letter of 'ᱫᱟᱜ') {
+    await tapKey(getKey(page, `key:${letter}`));
+  }
+  const row = await getRow(page, 'ᱫᱟᱜ').boundingBox();
+  const keyboard = await page.getByTestId('keyboard').boundingBox();
+  expect(row.x + row.width).toBeLessThanOrEqual(keyboard.x);
+});
+
 test('a new query scrolls the list back to its first row', async () => {
   const page = await startPhone();
   await openTab(page, 'Dictionary');

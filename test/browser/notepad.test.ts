@@ -45,6 +45,13 @@ it('keeps the field and the counts above the keyboard on a small phone', async (
   }
 });
 
+it('leaves the field three lines above a landscape keyboard', async () => {
+  const { page, field } = await openNewNote({ width: 740, height: 360 });
+  await getKey(page, 'emoji').waitFor();
+  await getButton(page, 'Set up').waitFor({ state: 'hidden' });
+  expect((await field.boundingBox()).height).toBeGreaterThanOrEqual(90);
+});
+
 it('cuts a long paste in the middle of a note, and keeps both ends', async () => {
   const { page, field } = await openNewNote();
   await field.fill('start end');

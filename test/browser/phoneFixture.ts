@@ -1,6 +1,6 @@
 import { launchBrowser, openPhone } from '../../dev/browser/browser';
 
-/** Shares one browser across a test file, and fails any test whose page throws. */
+/** Shares one browser across a test file, and fails any test whose page throws or uses an unknown twrnc class. */
 export function setUpPhone() {
   let browser;
   let pageErrors = [];
@@ -19,6 +19,11 @@ export function setUpPhone() {
   return async function startPhone(options = {}) {
     const page = await openPhone(browser, process.env.PREVIEW_URL, options);
     page.on('pageerror', error => pageErrors.push(error.message));
+    page.on('console', message => {
+      if (message.text().includes('unknown or invalid utility')) {
+        pageErrors.push(message.text());
+      }
+    });
     return page;
   };
 }

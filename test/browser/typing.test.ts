@@ -1,6 +1,7 @@
 import { getKey, holdKey, tapKey } from '../../dev/browser/phoneActions';
 import { setUpPhone } from './phoneFixture';
 
+const STATUS_BAR_HEIGHT_DP = 24;
 const startPhone = setUpPhone();
 
 async function focusTestField(options = {}) {
@@ -31,6 +32,15 @@ test('a suggestion completes a Santali word, and the globe switches to English',
   await tapKeys(page, 'friend');
 
   expect(await field.inputValue()).toBe('ᱡᱚᱦᱟᱨ friend');
+});
+
+test('the test field is whole above a landscape keyboard', async () => {
+  const { page, field } = await focusTestField({ width: 740, height: 360 });
+  await tapKeys(page, 'ᱡᱚᱦ');
+  const fieldBox = await field.boundingBox();
+  const keyboardBox = await page.getByTestId('keyboard').boundingBox();
+  expect(fieldBox.y).toBeGreaterThanOrEqual(STATUS_BAR_HEIGHT_DP);
+  expect(fieldBox.y + fieldBox.height).toBeLessThanOrEqual(keyboardBox.y);
 });
 
 test('a long press on a letter types it with a mark', async () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
-import { pressButton, renderApp } from '../support/renderApp';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 /** Home subscribes to the input method while it renders. */
 async function renderAppWithFailure() {
@@ -33,4 +33,37 @@ test('Try again renders the app once the cause is gone', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+describe('a failure while a note is unsaved', () => {
+  async function failWhileTyping(isStoreFull) {
+    const device = await renderApp();
+    device.stores.notes.isFull = isStoreFull;
+    await openTab('Notepad');
+    await pressButton('New note');
+    fireEvent.changeText(screen.getByLabelText('Note text'), 'ᱡᱚᱦᱟᱨ');
+    await act(async () =>
+      device.inputMethodStatus.setValue({
+        get isEnabled() {
+          throw new Error('Simulated rendering failure');
+        },
+      }),
+    );
+    return device;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+
+  test('saves the note before the autosave delay', async () => {
+    const device = await failWhileTyping(false);
+    expect(device.stores.notes.getString('notes')).toContain('ᱡᱚᱦᱟᱨ');
+  });
+
+  test('calls the notes safe only once Retry has saved them', async () => {
+    const device = await failWhileTyping(true);
+    expect(screen.queryByText('Your notes are safe.')).toBeNull();
+    device.stores.notes.isFull = false;
+    await pressButton('Retry');
+    expect(screen.getByText('Your notes are safe.')).toBeOnTheScreen();
+  });
 });

@@ -34,8 +34,8 @@ export function tapKey(nodeId) {
     .style;
   const touch = {
     identifier: 0,
-    locationX: left + width / 2,
-    locationY: top + height / 2,
+    pageX: left + width / 2,
+    pageY: top + height / 2,
   };
   const touchLayer = screen.getByTestId('keyboard-touch-layer', {
     includeHiddenElements: true,

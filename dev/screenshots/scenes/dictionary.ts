@@ -65,6 +65,14 @@ export const SCENES: Scene[] = [
       await enterQuery(page, '');
     },
   },
+  {
+    name: 'in-app-keyboard-landscape',
+    options: { width: 740, height: 360 },
+    async prepare(page, language) {
+      await openKeyboard(page, language);
+      await tapKey(getKey(page, 'key:ᱥ'));
+    },
+  },
   { name: 'in-app-keyboard-empty', prepare: openKeyboard },
   {
     name: 'loading',

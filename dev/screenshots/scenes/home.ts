@@ -16,4 +16,9 @@ export const SCENES: Scene[] = [
     options: { inputMethodStatus: SELECTED },
     prepare: page => page.getByRole('textbox').fill('ᱡᱚ'),
   },
+  {
+    name: 'typing-landscape',
+    options: { inputMethodStatus: SELECTED, width: 740, height: 360 },
+    prepare: page => page.getByRole('textbox').fill('ᱡᱚ'),
+  },
 ];

@@ -147,6 +147,10 @@ export const SCENES: Scene[] = [
   createQuestionScene('build-correct', 'typing', 'copy', (learner, exercise) =>
     learner.answerExercise(exercise, true),
   ),
+  {
+    ...createQuestionScene('build-landscape', 'row-1', 'copy'),
+    options: { width: 740, height: 360 },
+  },
   createQuestionScene('build-recall', 'typing', 'recall'),
   createQuestionScene('build-digits', 'digits-0-4', 'copy'),
   createResultScene('result-passed', 'row-1', 2),

@@ -75,6 +75,11 @@ export const SCENES: Scene[] = [
     strings => [strings.layout],
     true,
   ),
+  createScene(
+    'layout-landscape',
+    { ...READY, width: 740, height: 360 },
+    strings => [strings.layout],
+  ),
   createScene('about', READY, strings => [strings.aboutAndPrivacy]),
   createScene('about-end', READY, strings => [strings.aboutAndPrivacy], true),
   createScene('credits', READY, strings => [

@@ -109,6 +109,17 @@ export const SCENES: Scene[] = [
   createDictationScene('permission', { hasPermission: false }),
   createDictationScene('failed-with-text', INTERRUPTED),
   {
+    name: 'dictation-landscape',
+    options: {
+      width: 740,
+      height: 360,
+      platform: 'ios',
+      speech: INTERRUPTED,
+      storedValues: NOTICE_SEEN,
+    },
+    prepare: openDictation,
+  },
+  {
     name: 'landscape-notice',
     options: { width: 740, height: 360 },
     prepare: tapMic,

@@ -14,7 +14,11 @@ import { DisplayItemView, getFrameStyle } from './DisplayItemView';
 
 type SendEvent = (event: EngineEvent) => void;
 
-const ItemLayer = memo(function ItemLayer({ items }: { items: DisplayItem[] }) {
+const ItemLayer = memo(function ItemLayerContent({
+  items,
+}: {
+  items: DisplayItem[];
+}) {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {items.map((item, index) => (
@@ -24,7 +28,7 @@ const ItemLayer = memo(function ItemLayer({ items }: { items: DisplayItem[] }) {
   );
 });
 
-const NodeView = memo(function NodeView({
+const NodeView = memo(function NodeViewContent({
   node,
   sendEvent,
 }: {

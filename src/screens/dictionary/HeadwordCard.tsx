@@ -6,11 +6,9 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useStrings } from '../../context/LocalizationContext';
-import { usePlatform } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useCopyText } from '../../hooks/useCopyText';
 import { createSearchKey } from '../../language/spelling';
-import { commonStrings } from '../../localization/commonStrings';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
 import type { DictionaryEntry } from '../../services/dictionary/dictionaryEntry';
 
@@ -36,14 +34,7 @@ export function HeadwordCard({
 }): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(dictionaryStrings);
-  const { copied } = useStrings(commonStrings);
-  const { clipboard } = usePlatform();
-  const showToast = useToast();
-
-  function copyHeadword(): void {
-    clipboard.copyText(entry.headword);
-    showToast(copied);
-  }
+  const copyText = useCopyText();
 
   return (
     <Card style={tw`p-5`}>
@@ -66,7 +57,7 @@ export function HeadwordCard({
         variant="tinted"
         icon="copy-outline"
         label={strings.copyWord}
-        onPress={copyHeadword}
+        onPress={() => copyText(entry.headword)}
       />
     </Card>
   );

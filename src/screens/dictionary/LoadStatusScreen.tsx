@@ -27,7 +27,9 @@ export function LoadStatusScreen({
       <ScreenTitle title={tabs.Dictionary} />
       {status === 'loading' ? (
         <ActivityIndicator
-          aria-label={strings.loading}
+          // Unlike a View, it does not translate `aria-label` for the native side.
+          accessible
+          accessibilityLabel={strings.loading}
           size="large"
           color={colors.primary}
           style={tw`flex-1`}

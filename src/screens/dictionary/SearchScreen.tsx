@@ -7,12 +7,14 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
+import { KeyboardDock } from '../../components/keyboard/KeyboardDock';
 import { KeyboardView } from '../../components/keyboard/KeyboardView';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SearchField } from '../../components/SearchField';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useSearchFocus } from '../../hooks/useSearchFocus';
 import { commonStrings } from '../../localization/commonStrings';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
 import type { DictionaryScreenProps } from './dictionaryRoutes';
@@ -29,6 +31,7 @@ export function SearchScreen({
   const { tabs } = useStrings(commonStrings);
   const [query, setQuery] = useState('');
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  const { isTyping, handleFocus, handleBlur } = useSearchFocus();
   // The field shows each letter before the list renders its rows.
   const deferredQuery = useDeferredValue(query.trim());
 
@@ -62,40 +65,49 @@ export function SearchScreen({
     setIsKeyboardOpen(!isKeyboardOpen);
   }
 
+  const keyboard = isKeyboardOpen && (
+    <KeyboardView
+      fieldKind="search"
+      text={query}
+      onChangeText={setQuery}
+      onSubmit={() => setIsKeyboardOpen(false)}
+    />
+  );
+
   return (
     <Screen>
-      {!isKeyboardOpen && <ScreenTitle title={tabs.Dictionary} />}
-      <View style={tw`px-4 pt-2 pb-3`}>
-        <SearchField
-          label={strings.searchLabel}
-          value={query}
-          onChangeText={setQuery}
-          onFocus={() => setIsKeyboardOpen(false)}
-        >
-          <KeyboardToggle isOpen={isKeyboardOpen} onPress={toggleKeyboard} />
-        </SearchField>
-      </View>
-      {deferredQuery === '' ? (
-        <RecentLookups
-          dictionary={dictionary}
-          onOpenEntry={openEntry}
-          onSearch={setQuery}
-        />
-      ) : (
-        <SearchResults
-          dictionary={dictionary}
-          query={deferredQuery}
-          onOpenEntry={openEntry}
-        />
-      )}
-      {isKeyboardOpen && (
-        <KeyboardView
-          fieldKind="search"
-          text={query}
-          onChangeText={setQuery}
-          onSubmit={() => setIsKeyboardOpen(false)}
-        />
-      )}
+      <KeyboardDock keyboard={keyboard}>
+        {!isKeyboardOpen && !isTyping && (
+          <ScreenTitle title={tabs.Dictionary} />
+        )}
+        <View style={tw`px-4 pt-1 pb-3`}>
+          <SearchField
+            label={strings.searchLabel}
+            value={query}
+            onChangeText={setQuery}
+            onFocus={() => {
+              setIsKeyboardOpen(false);
+              handleFocus();
+            }}
+            onBlur={handleBlur}
+          >
+            <KeyboardToggle isOpen={isKeyboardOpen} onPress={toggleKeyboard} />
+          </SearchField>
+        </View>
+        {deferredQuery === '' ? (
+          <RecentLookups
+            dictionary={dictionary}
+            onOpenEntry={openEntry}
+            onSearch={setQuery}
+          />
+        ) : (
+          <SearchResults
+            dictionary={dictionary}
+            query={deferredQuery}
+            onOpenEntry={openEntry}
+          />
+        )}
+      </KeyboardDock>
     </Screen>
   );
 }

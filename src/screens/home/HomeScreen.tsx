@@ -15,6 +15,8 @@ import { DictationButton } from './DictationButton';
 import { GreetingBanner } from './GreetingBanner';
 import { SetupCard } from './SetupCard';
 
+const FIELD_MARGIN_DP = 12;
+
 export function HomeScreen(): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(homeStrings);
@@ -22,10 +24,16 @@ export function HomeScreen(): ReactElement {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const testField = useRef<ComponentRef<typeof AppTextInput>>(null);
 
-  /** The system keyboard shortens the page; the field is at its end. */
+  /** The system keyboard shortens the page, in landscape to little more than the field. */
   function revealFocusedField(): void {
-    if (testField.current?.isFocused()) {
-      scrollView.current?.scrollToEnd({ animated: false });
+    const content = scrollView.current?.getInnerViewRef();
+    if (content && testField.current?.isFocused()) {
+      testField.current.measureLayout(content, (_x, y) =>
+        scrollView.current?.scrollTo({
+          y: y - FIELD_MARGIN_DP,
+          animated: false,
+        }),
+      );
     }
   }
 

@@ -30,7 +30,7 @@ export function SetupStep({
       accessible
       role="listitem"
       aria-label={`${title}: ${detail}`}
-      style={tw`flex-row items-center gap-3`}
+      style={tw`flex-row items-start gap-3`}
     >
       {isDone ? (
         <IconTile icon="checkmark" tone="success" />

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { KeyboardDock } from '../../components/keyboard/KeyboardDock';
 import { KeyboardView } from '../../components/keyboard/KeyboardView';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -53,8 +54,21 @@ export function BuildQuestion({
     }
   }
 
+  const keyboard = !isFinished && (
+    <View style={[tw`bg-keyboardBackground`, { paddingBottom }]}>
+      <KeyboardView
+        text={answer.slice(0, spelling.typedLength)}
+        onChangeText={handleEdit}
+        enabledCharacters={enabledCharacters}
+        highlightedCharacter={
+          spelling.wrongCharacter && answer[spelling.typedLength]
+        }
+      />
+    </View>
+  );
+
   return (
-    <>
+    <KeyboardDock keyboard={keyboard}>
       <QuestionLayout step={step} isAnswered={isFinished}>
         <SpellingSlots
           answer={answer}
@@ -62,18 +76,6 @@ export function BuildQuestion({
           isAnswerShown={variant === 'copy'}
         />
       </QuestionLayout>
-      {!isFinished && (
-        <View style={[tw`bg-keyboardBackground`, { paddingBottom }]}>
-          <KeyboardView
-            text={answer.slice(0, spelling.typedLength)}
-            onChangeText={handleEdit}
-            enabledCharacters={enabledCharacters}
-            highlightedCharacter={
-              spelling.wrongCharacter && answer[spelling.typedLength]
-            }
-          />
-        </View>
-      )}
-    </>
+    </KeyboardDock>
   );
 }

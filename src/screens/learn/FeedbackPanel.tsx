@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { TONES } from '../../components/tones';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getSubject } from '../../services/lessons/clips';
 import { findSymbol, findWord } from '../../services/lessons/course';
@@ -63,10 +64,7 @@ export function FeedbackPanel({
   };
 
   useAutoPlay(getSubject(exercise), isCorrect);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${explanation}`),
-    [title, explanation],
-  );
+  useAnnouncement(`${title} ${explanation}`);
 
   return (
     <FadeIn>

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useObservable } from '../../hooks/useObservable';
 import { VOWELS } from '../../language/olChiki';
 import { courseStrings, lessonStrings } from '../../localization/lessonStrings';
@@ -23,7 +24,6 @@ import { ResultEmblem, type Outcome } from './ResultEmblem';
 import { StepFooter } from './StepFooter';
 import { UnsavedNotice } from './UnsavedNotice';
 import { useGuardedPress } from './useGuardedPress';
-import { useIsCompact } from './useIsCompact';
 import { useAutoPlay, useProgressService } from './useLessonServices';
 
 /** The score that earns each star. */

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FadeIn } from '../../components/FadeIn';
@@ -105,11 +105,6 @@ export function LessonScreen({
   navigation,
 }: RootScreenProps<'Lesson'>): ReactElement {
   const { lessonId } = route.params;
-  // A tracing stroke that starts near the edge would otherwise swipe the screen away.
-  useLayoutEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
   return (
     <LessonPlayer
       key={lessonId}

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getWord } from '../../services/lessons/course';
 import type { Exercise } from '../../services/lessons/courseSchema';
 import { getOptionLabel } from '../../services/lessons/symbolLabels';
@@ -14,7 +15,6 @@ import type { ColorName } from '../../styles/tokens';
 import { CountDots } from './CountDots';
 import { Glyph } from './Glyph';
 import { useGuardedPress } from './useGuardedPress';
-import { useIsCompact } from './useIsCompact';
 
 const OPTION_STYLES = {
   neutral: {

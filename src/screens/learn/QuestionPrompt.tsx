@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { romanize } from '../../language/transliteration/romanize';
 import { getPromptText } from '../../services/lessons/clips';
 import { findWord, getSymbol } from '../../services/lessons/course';
@@ -13,7 +14,6 @@ import { getName } from '../../services/lessons/symbolLabels';
 import { CountDots } from './CountDots';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
-import { useIsCompact } from './useIsCompact';
 
 const GAP = '__';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { TONES } from '../../components/tones';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Glyph } from './Glyph';
-import { useIsCompact } from './useIsCompact';
 
 const EMBLEMS = {
   failed: { icon: 'leaf', tone: TONES.primary },

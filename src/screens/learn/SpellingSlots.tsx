@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { lessonStrings } from '../../localization/lessonStrings';
 import type { Spelling } from '../../services/lessons/buildExercise';
 import { Glyph } from './Glyph';
@@ -33,6 +34,7 @@ export function SpellingSlots({
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
   const { typedLength, wrongCharacter } = spelling;
+  useAnnouncement(wrongCharacter && strings.wrongKey);
 
   function getState(index: number): keyof typeof SLOT_STYLES {
     if (index === typedLength) {
@@ -70,7 +72,7 @@ export function SpellingSlots({
         })}
       </View>
       {wrongCharacter && (
-        <View aria-live="polite" style={tw`flex-row items-center gap-1`}>
+        <View style={tw`flex-row items-center gap-1`}>
           <Icon name="close-circle" size={20} color="error" />
           <AppText size={14} color="error" style={tw`shrink`}>
             {strings.wrongKey}

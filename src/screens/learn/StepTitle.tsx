@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 /** The title is already large, and at a higher scale would push the exercise off the screen. */
 const MAX_TITLE_SCALE = 1.4;

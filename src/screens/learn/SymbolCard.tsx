@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { DIGITS } from '../../language/olChiki';
 import { romanize } from '../../language/transliteration/romanize';
 import { lessonStrings } from '../../localization/lessonStrings';
@@ -19,7 +20,6 @@ import { CardFrame } from './CardFrame';
 import { CountDots } from './CountDots';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
-import { useIsCompact } from './useIsCompact';
 import { useAutoPlay } from './useLessonServices';
 
 interface SymbolCardProps {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,6 +7,8 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { EMPTY_TRACING } from '../../services/lessons/tracing';
 import { StepFooter } from './StepFooter';
@@ -46,12 +48,14 @@ export function TracingStep({
 }: TracingStepProps): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
-  const { width, height } = useWindowDimensions();
+  const isShortLandscape = useIsShortLandscape();
   const guardPress = useGuardedPress();
   const [tracing, setTracing] = useState(EMPTY_TRACING);
   const isPassed = tracing.verdict === 'passed';
   const { icon, color, background } = VERDICT_STYLES[tracing.verdict];
   useAutoPlay(isPassed ? character : '', isPassed);
+  const hint = strings.traceVerdicts[tracing.verdict];
+  useAnnouncement(tracing.verdict === 'incomplete' ? null : hint);
 
   const header = (
     <View style={tw`flex-row items-center pl-4 pr-2 pb-1`}>
@@ -69,7 +73,6 @@ export function TracingStep({
   );
   const canvas = (
     <View style={tw`flex-1 pb-3`}>
-      {' '}
       <TracingCanvas
         character={character}
         tracing={tracing}
@@ -80,10 +83,7 @@ export function TracingStep({
   const footer = (
     <StepFooter background={background}>
       {/* A fixed height keeps the canvas still when the hint changes during a stroke. */}
-      <View
-        aria-live="polite"
-        style={tw`flex-row items-center gap-2 h-14 -my-2`}
-      >
+      <View style={tw`flex-row items-center gap-2 h-14 -my-2`}>
         <Icon name={icon} size={26} color={color} />
         <AppText
           isBold={isPassed}
@@ -92,7 +92,7 @@ export function TracingStep({
           maxFontSizeMultiplier={MAX_HINT_SCALE}
           style={tw`flex-1`}
         >
-          {strings.traceVerdicts[tracing.verdict]}
+          {hint}
         </AppText>
       </View>
       <Button
@@ -105,7 +105,7 @@ export function TracingStep({
   );
 
   // In landscape a column would leave the canvas too small for a finger.
-  return width > height ? (
+  return isShortLandscape ? (
     <View style={tw`flex-1 flex-row`}>
       {canvas}
       <View style={tw`flex-1 justify-between`}>

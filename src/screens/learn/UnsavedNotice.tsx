@@ -17,6 +17,7 @@ export function UnsavedNotice(): ReactElement | null {
   }
   return (
     <NoticeStrip
+      isAnnounced
       tone="error"
       message={strings.saveFailed}
       action={{ label: strings.tryAgain, onPress: saveProgress }}

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { romanize } from '../../language/transliteration/romanize';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getWord } from '../../services/lessons/course';
 import { CardFrame } from './CardFrame';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
-import { useIsCompact } from './useIsCompact';
 import { useAutoPlay } from './useLessonServices';
 
 interface WordCardProps {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput';
 import { Button } from '../../components/Button';
@@ -12,11 +12,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SetupStrip } from '../../components/SetupStrip';
 import { useStrings } from '../../context/LocalizationContext';
-import { usePlatform } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
+import { useIsSystemKeyboardVisible } from '../../hooks/useIsSystemKeyboardVisible';
 import { useObservable } from '../../hooks/useObservable';
-import { commonStrings } from '../../localization/commonStrings';
 import { notepadStrings } from '../../localization/notepadStrings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createNoteId } from '../../services/notes/note';
@@ -35,9 +36,7 @@ export function NoteEditorScreen({
 }: RootScreenProps<'NoteEditor'>): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(notepadStrings);
-  const { copied } = useStrings(commonStrings);
-  const { clipboard } = usePlatform();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const shareText = useShareText();
   const notesService = useNotesService();
   const [noteId] = useState(route.params.noteId ?? createNoteId);
@@ -45,17 +44,14 @@ export function NoteEditorScreen({
   const draftState = useObservable(draft.state);
   const { body, isBlank, wasInputLimited } = draftState;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { width, height } = useWindowDimensions();
-  // Above a landscape keyboard there is no height to spare for a footer or the setup strip.
-  const isLandscape = width > height;
+  const isShortLandscape = useIsShortLandscape();
+  const isKeyboardVisible = useIsSystemKeyboardVisible();
+  const isHeightScarce = useIsCompact() && isKeyboardVisible;
+  // Above a landscape keyboard, a toolbar would leave the field one line.
+  const isToolbarBeside = isShortLandscape && isKeyboardVisible;
 
-  // The cleanup runs on every way of leaving: the button, the gesture and the back key.
+  // The cleanup runs on every way of leaving: the button, the gesture, the back key and a rendering failure.
   useFocusEffect(useCallback(() => draft.close, [draft]));
-
-  function copyNote(): void {
-    clipboard.copyText(body);
-    showToast(copied);
-  }
 
   function deleteNote(): void {
     setIsConfirmingDelete(false);
@@ -65,62 +61,67 @@ export function NoteEditorScreen({
 
   return (
     <Screen hasBottomInset>
-      <ScreenHeader onBack={navigation.goBack}>
-        {isLandscape && <EditorStatus draftState={draftState} />}
-        <IconButton
-          icon="copy-outline"
-          label={strings.copy}
-          isDisabled={isBlank}
-          onPress={copyNote}
-        />
-        <IconButton
-          icon="trash-outline"
-          label={strings.delete}
-          isDisabled={isBlank}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-        <Button
-          icon="share-social"
-          label={strings.share}
-          isDisabled={isBlank}
-          onPress={() => shareText(body)}
-          style={tw`shrink ml-2`}
-        />
-      </ScreenHeader>
-      <View style={tw`flex-1 px-4`}>
-        {/* Long notices scroll, so that the field always keeps half of the space. */}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={tw`grow-0 max-h-1/2`}
-        >
-          <SaveFailureStrip style={tw`mb-2`} />
-          {wasInputLimited && (
-            <NoticeStrip
-              message={strings.limitReached(MAX_NOTE_CHARACTER_COUNT)}
-              style={tw`mb-2`}
+      <View style={tw.style('flex-1', isToolbarBeside && 'flex-row')}>
+        <View style={isToolbarBeside && tw`w-80`}>
+          <ScreenHeader onBack={navigation.goBack}>
+            <IconButton
+              icon="copy-outline"
+              label={strings.copy}
+              isDisabled={isBlank}
+              onPress={() => copyText(body)}
             />
-          )}
-          {!isLandscape && <SetupStrip style={tw`mb-2`} />}
-        </ScrollView>
-        <Card style={tw`flex-1`}>
-          <AppTextInput
-            multiline
-            autoFocus={route.params.noteId === undefined}
-            aria-label={strings.noteText}
-            placeholder={strings.placeholder}
-            textAlignVertical="top"
-            value={body}
-            onChangeText={draft.changeText}
-            onSelectionChange={({ nativeEvent: { selection } }) =>
-              draft.setSelection(selection.start, selection.end)
-            }
-            style={tw`flex-1 px-4 py-${
-              isLandscape ? 1 : 3
-            } text-[20px] leading-[30px]`}
-          />
-        </Card>
+            <IconButton
+              icon="trash-outline"
+              label={strings.delete}
+              isDisabled={isBlank}
+              onPress={() => setIsConfirmingDelete(true)}
+            />
+            <Button
+              icon="share-social"
+              label={strings.share}
+              isDisabled={isBlank}
+              onPress={() => shareText(body)}
+              style={tw`shrink ml-2`}
+            />
+          </ScreenHeader>
+          {isToolbarBeside && <EditorStatus draftState={draftState} />}
+        </View>
+        <View style={tw`flex-1 ${isToolbarBeside ? 'py-2 pr-4' : 'px-4'}`}>
+          {/* Long notices scroll, so that the field always keeps half of the space. */}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={tw`grow-0 max-h-1/2 -mt-2 mb-2`}
+          >
+            <SaveFailureStrip style={tw`mt-2`} />
+            {wasInputLimited && (
+              <NoticeStrip
+                isAnnounced
+                message={strings.limitReached(MAX_NOTE_CHARACTER_COUNT)}
+                style={tw`mt-2`}
+              />
+            )}
+            {!isHeightScarce && <SetupStrip style={tw`mt-2`} />}
+          </ScrollView>
+          <Card style={tw`flex-1`}>
+            <AppTextInput
+              multiline
+              autoFocus={route.params.noteId === undefined}
+              aria-label={strings.noteText}
+              placeholder={strings.placeholder}
+              textAlignVertical="top"
+              value={body}
+              onChangeText={draft.changeText}
+              onSelectionChange={({ nativeEvent: { selection } }) =>
+                draft.setSelection(selection.start, selection.end)
+              }
+              style={tw`flex-1 px-4 py-${
+                isToolbarBeside ? 1 : 3
+              } text-[20px] leading-[30px]`}
+            />
+          </Card>
+        </View>
       </View>
-      {!isLandscape && <EditorStatus draftState={draftState} />}
+      {!isToolbarBeside && <EditorStatus draftState={draftState} />}
       <ConfirmDialog
         isVisible={isConfirmingDelete}
         title={strings.deleteTitle}

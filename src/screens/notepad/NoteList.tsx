@@ -64,6 +64,7 @@ export function NoteList({
     <FlatList
       data={matchingNotes}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       // The bottom padding lets the last note scroll clear of the New note button.
       contentContainerStyle={tw`pb-22`}
       renderItem={({ item }) => (

@@ -11,6 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
+import { useSearchFocus } from '../../hooks/useSearchFocus';
 import { commonStrings } from '../../localization/commonStrings';
 import { notepadStrings } from '../../localization/notepadStrings';
 import type { RootNavigation } from '../../navigation/routes';
@@ -33,6 +34,7 @@ export function NotepadTab(): ReactElement {
   const notes = useObservable(notesService.notes);
   const hasRecoveryNotice = useObservable(notesService.hasRecoveryNotice);
   const [query, setQuery] = useState('');
+  const { isTyping, handleFocus, handleBlur } = useSearchFocus();
   const hasNotes = notes.length > 0;
   const isSearching = hasNotes && query !== '';
 
@@ -51,21 +53,25 @@ export function NotepadTab(): ReactElement {
 
   return (
     <Screen>
-      <ScreenTitle title={tabs.Notepad}>
-        {hasNotes && (
-          <IconButton
-            icon="share-social-outline"
-            label={strings.shareAllNotes}
-            onPress={() => shareText(joinNotes(notes))}
-          />
-        )}
-      </ScreenTitle>
+      {!isTyping && (
+        <ScreenTitle title={tabs.Notepad}>
+          {hasNotes && (
+            <IconButton
+              icon="share-social-outline"
+              label={strings.shareAllNotes}
+              onPress={() => shareText(joinNotes(notes))}
+            />
+          )}
+        </ScreenTitle>
+      )}
       <View style={tw`gap-2 px-4 pt-1 pb-1.5`}>
         {hasNotes && (
           <SearchField
             label={strings.searchNotes}
             value={query}
             onChangeText={setQuery}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
           />
         )}
         <SaveFailureStrip />
@@ -89,7 +95,7 @@ export function NotepadTab(): ReactElement {
         pointerEvents="box-none"
         style={tw`absolute inset-x-4 bottom-4 gap-2`}
       >
-        {!isSearching && (
+        {!isSearching && !isTyping && (
           <Button
             icon="add"
             label={strings.newNote}

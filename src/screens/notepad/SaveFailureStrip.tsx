@@ -20,6 +20,7 @@ export function SaveFailureStrip({
   }
   return (
     <NoticeStrip
+      isAnnounced
       tone="error"
       message={strings.saveFailed}
       action={{ label: strings.retry, onPress: notesService.saveChanges }}

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useToast } from '../../context/ToastContext';
@@ -8,7 +10,14 @@ export function useShareText(): (text: string) => void {
   const { share } = usePlatform();
   const showToast = useToast();
   const strings = useStrings(notepadStrings);
-  return text => {
-    share.shareText(text).catch(() => showToast(strings.shareFailed));
+  // A second tap while the sheet opens would stack another one on it.
+  const isSheetOpen = useRef(false);
+  return async text => {
+    if (isSheetOpen.current) {
+      return;
+    }
+    isSheetOpen.current = true;
+    await share.shareText(text).catch(() => showToast(strings.shareFailed));
+    isSheetOpen.current = false;
   };
 }

@@ -4,10 +4,12 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { KeyboardDock } from '../../components/keyboard/KeyboardDock';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { settingsStrings } from '../../localization/settingsStrings';
 import { KeyboardPreview } from './KeyboardPreview';
 import type { SettingsScreenProps } from './routes';
@@ -18,7 +20,7 @@ import {
 } from './SettingSegments';
 import { SwitchRow } from './SwitchRow';
 
-/** In a lower window a fixed preview would leave no room for the options, so it scrolls with them. */
+/** In a lower portrait window a fixed preview would leave no room for the options, so it scrolls with them. */
 const MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP = 640;
 
 function LabeledSegments<Name extends SegmentedSettingName>(
@@ -40,40 +42,42 @@ export function KeyboardLayoutScreen({
 }: SettingsScreenProps<'KeyboardLayout'>): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(settingsStrings);
+  const { height } = useWindowDimensions();
   const isPreviewFixed =
-    useWindowDimensions().height >= MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP;
+    useIsShortLandscape() || height >= MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP;
   return (
     <Screen>
-      <ScreenHeader title={strings.layout} onBack={navigation.goBack} />
-      <ScrollView persistentScrollbar>
-        <Card style={tw`mx-4 mb-3`}>
-          <SwitchRow
-            settingName="highContrast"
-            icon="contrast"
-            label={strings.highContrast}
-          />
-          <Divider />
-          <View style={tw`gap-2 px-4 py-3`}>
-            <LabeledSegments
-              settingName="olChikiArrangement"
-              label={strings.arrangement}
-              labels={strings.arrangements}
+      <KeyboardDock keyboard={isPreviewFixed && <KeyboardPreview />}>
+        <ScreenHeader title={strings.layout} onBack={navigation.goBack} />
+        <ScrollView persistentScrollbar>
+          <Card style={tw`mx-4 mb-3`}>
+            <SwitchRow
+              settingName="highContrast"
+              icon="contrast"
+              label={strings.highContrast}
             />
-            <LabeledSegments
-              settingName="keyboardHeight"
-              label={strings.height}
-              labels={strings.heights}
-            />
-            <LabeledSegments
-              settingName="oneHandedMode"
-              label={strings.oneHandedMode}
-              labels={strings.oneHandedModes}
-            />
-          </View>
-        </Card>
-        {!isPreviewFixed && <KeyboardPreview />}
-      </ScrollView>
-      {isPreviewFixed && <KeyboardPreview />}
+            <Divider />
+            <View style={tw`gap-2 px-4 py-3`}>
+              <LabeledSegments
+                settingName="olChikiArrangement"
+                label={strings.arrangement}
+                labels={strings.arrangements}
+              />
+              <LabeledSegments
+                settingName="keyboardHeight"
+                label={strings.height}
+                labels={strings.heights}
+              />
+              <LabeledSegments
+                settingName="oneHandedMode"
+                label={strings.oneHandedMode}
+                labels={strings.oneHandedModes}
+              />
+            </View>
+          </Card>
+          {!isPreviewFixed && <KeyboardPreview />}
+        </ScrollView>
+      </KeyboardDock>
     </Screen>
   );
 }

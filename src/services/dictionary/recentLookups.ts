@@ -1,15 +1,11 @@
 import { object, string } from 'yup';
 
-import {
-  FORMAT_VERSION_KEY,
-  readJson,
-  type KeyValueStore,
-} from '../../engine/storage';
+import { readJson, type KeyValueStore } from '../../engine/storage';
 import { createObservable, type Observable } from '../observable';
+import { writeVersionedJson } from '../versionedStore';
 
 const MAX_LOOKUP_COUNT = 20;
 const STORE_KEY = 'recentLookups';
-const FORMAT_VERSION = '1';
 
 interface RecentLookup {
   entryId: string;
@@ -42,8 +38,7 @@ export function createRecentLookupService(
   const lookups = createObservable(readLookups(store));
 
   function writeLookups(value: RecentLookup[]): void {
-    store.setString(FORMAT_VERSION_KEY, FORMAT_VERSION);
-    store.setString(STORE_KEY, JSON.stringify(value));
+    writeVersionedJson(store, STORE_KEY, JSON.stringify(value));
   }
 
   return {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 import { openNotepad } from './notepadFixture';
@@ -39,6 +40,29 @@ it('copies the text', async () => {
   const device = await writeNewNote('ᱡᱚᱦᱟᱨ');
   await pressButton('Copy');
   expect(device.copiedTexts).toEqual(['ᱡᱚᱦᱟᱨ']);
+});
+
+it('reports a copy that fails', async () => {
+  const device = await writeNewNote('ᱡᱚᱦᱟᱨ');
+  device.services.clipboard.copyText = () => {
+    throw new Error('No clipboard');
+  };
+  await pressButton('Copy');
+  expect(screen.getByText('Couldn’t copy')).toBeOnTheScreen();
+});
+
+it('announces the character limit to a screen reader', async () => {
+  await writeNewNote('ᱚ'.repeat(100_001));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('holds up to'),
+  );
+});
+
+it('hides the keyboard for the Delete dialog', async () => {
+  await writeNewNote('ᱡᱚᱦᱟᱨ');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await pressButton('Delete');
+  expect(dismiss).toHaveBeenCalled();
 });
 
 it('reports a share sheet that fails to open', async () => {

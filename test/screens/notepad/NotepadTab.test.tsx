@@ -78,3 +78,10 @@ it('reports a recovery until it is dismissed', async () => {
   await pressButton('OK');
   expect(screen.queryByText(/notes file was damaged/)).toBeNull();
 });
+
+it('gives the results the height of the title while the keyboard is open', async () => {
+  const device = await openNotepad();
+  fireEvent(screen.getByLabelText('Search notes'), 'focus');
+  act(() => device.isSystemKeyboardVisible.setValue(true));
+  expect(screen.queryByRole('heading', { name: 'Notepad' })).toBeNull();
+});

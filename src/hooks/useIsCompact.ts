@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT_DP = 700;
 
-/** Returns whether a step needs smaller artwork to fit: a short screen, or large text. */
+/** Returns whether a screen must save height: a short window, or large text. */
 export function useIsCompact(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT_DP;
