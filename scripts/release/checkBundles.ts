@@ -28,6 +28,15 @@ function formatFileSize(filePath: string): string {
   return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
 }
 
+/** Metro writes an index source map, with one section for each module. */
+function readSourcePaths(sourceMapPath: string): string[] {
+  const { sections }: { sections: { map: { sources: string[] } }[] } =
+    JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map(source => path.relative(PROJECT_DIRECTORY, source));
+}
+
 function checkBundle(platform: 'android' | 'ios'): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -51,12 +60,7 @@ function checkBundle(platform: 'android' | 'ios'): void {
     bundlePath,
   ]);
 
-  const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  );
-  const sourcePaths = sources.map(source =>
-    path.relative(PROJECT_DIRECTORY, source),
-  );
+  const sourcePaths = readSourcePaths(sourceMapPath);
   const forbiddenPaths = sourcePaths.filter(source =>
     FORBIDDEN_SOURCE_PATTERN.test(source),
   );
