@@ -15,4 +15,4 @@ swift_files=$(find Core/Package.swift Core/Sources Core/Tests KeyboardExtension 
 # The file names contain no spaces, so word splitting yields one argument for each.
 swiftc -parse $swift_files
 swift format lint --strict $swift_files
-swift test --package-path Core -Xswiftc -warnings-as-errors
+swift test --package-path Core --disable-swift-testing -Xswiftc -warnings-as-errors
