@@ -3,11 +3,11 @@ import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { LocalizationProvider } from './context/LocalizationContext';
 import { PlatformContext } from './context/PlatformContext';
 import { ThemeProvider, useTheme } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
-import { AppNavigator } from './navigation/AppNavigator';
+import { UiLanguageProvider } from './context/UiLanguageContext';
+import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorScreen } from './screens/error/ErrorScreen';
 import type { PlatformServices } from './services/platform';
 
@@ -23,7 +23,7 @@ function AppWindow(): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
         <ToastProvider>
           <ErrorBoundary renderFallback={renderErrorScreen}>
-            <AppNavigator />
+            <RootNavigator />
           </ErrorBoundary>
         </ToastProvider>
       </KeyboardAvoidingView>
@@ -39,11 +39,11 @@ export function App({
 }): ReactElement {
   return (
     <PlatformContext.Provider value={services}>
-      <LocalizationProvider>
+      <UiLanguageProvider>
         <ThemeProvider>
           <AppWindow />
         </ThemeProvider>
-      </LocalizationProvider>
+      </UiLanguageProvider>
     </PlatformContext.Provider>
   );
 }

@@ -15,6 +15,10 @@ export async function openTab(page: Page, tabName: TabName): Promise<void> {
   await page.getByRole('tab').nth(TAB_NAMES.indexOf(tabName)).click();
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Returns the visible keyboard's accessibility node with the engine's id `nodeId`. */
 export function getKey(page: Page, nodeId: string): Locator {
   return page.getByTestId(`key:${nodeId}`).filter({ visible: true });

@@ -1,4 +1,5 @@
 /** Finger strokes for tests, screenshots and the evaluation of the tracing judge. */
+import type { Point } from '../../src/engine/drawing/frames';
 import {
   MASK_SIZE,
   type GlyphMask,
@@ -6,7 +7,6 @@ import {
 import {
   getDistance,
   getGlyphMask,
-  type Point,
   type Stroke,
 } from '../../src/services/lessons/tracingJudge';
 

@@ -14,6 +14,7 @@ import type {
   TouchPhase,
 } from '../../src/engine/protocol';
 import { useKeyboardEngine } from '../../src/hooks/useKeyboardEngine';
+import { useKeyboardEnvironment } from '../../src/hooks/useKeyboardEnvironment';
 import { useObservable } from '../../src/hooks/useObservable';
 import {
   connectSpeech,
@@ -49,7 +50,7 @@ export function SystemKeyboard({
   const field = useFocusedField();
   const isDeviceDark = useObservable(device.isDeviceDark);
   const isForeground = useObservable(device.isForeground);
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const buffer = useRef(createTextBuffer(''));
   const speechAdapter = useRef<SpeechAdapter>(null);
   const pressedPointerIds = useRef(new Set<number>());
@@ -83,22 +84,7 @@ export function SystemKeyboard({
     return speechAdapter.current.disconnect;
   }, [device, sendEvent]);
 
-  useEffect(() => {
-    sendEvent({
-      type: 'environment',
-      environment: {
-        platform,
-        width,
-        screenWidth: width,
-        screenHeight: height,
-        isDeviceDark,
-        isScreenReaderEnabled: false,
-        needsNextKeyboardKey: platform === 'ios',
-        hasFullAccess: true,
-        isStorageAvailable: true,
-      },
-    });
-  }, [sendEvent, platform, width, height, isDeviceDark]);
+  useKeyboardEnvironment(sendEvent, { platform, width, isDeviceDark });
 
   useEffect(() => {
     if (!field || !isForeground) {

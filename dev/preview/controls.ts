@@ -18,7 +18,7 @@ function setStorageFull(isFull: boolean): ApplyChoice {
 
 const FIELD_KINDS = Object.keys(FIELD_PRESETS) as FieldKind[];
 
-/** The workbench's menus. The first choice of each is the device's initial state. */
+/** The preview page's menus. The first choice of each is the device's initial state. */
 export const CONTROLS: Record<string, Record<string, ApplyChoice>> = {
   'Field type': {
     'As the app asks': preview => preview.setFieldKind(undefined),

@@ -5,7 +5,7 @@ import {
   type TextBuffer,
 } from '../../src/engine/host/textBuffer';
 
-export type DomField = HTMLInputElement | HTMLTextAreaElement;
+type DomField = HTMLInputElement | HTMLTextAreaElement;
 
 const FOCUS_POLL_INTERVAL_MS = 50;
 

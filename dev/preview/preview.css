@@ -76,7 +76,7 @@ div:focus-visible {
   pointer-events: none;
 }
 
-.workbench {
+.preview-page {
   display: flex;
   flex-wrap: wrap;
   gap: 32px;
@@ -90,7 +90,7 @@ div:focus-visible {
   font: 14px system-ui, sans-serif;
 }
 
-.workbench iframe {
+.preview-page iframe {
   border: 8px solid #111827;
   border-radius: 32px;
 }

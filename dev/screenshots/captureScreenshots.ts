@@ -39,6 +39,40 @@ const VARIANTS: Record<string, PhoneOptions> = {
   },
 };
 
+/** The scenes of one contact sheet. */
+interface Sheet {
+  feature: string;
+  variantName: string;
+  sheetNumber: number;
+  scenes: Scene[];
+}
+
+function listSheets(
+  feature: string,
+  variantPattern: string,
+  scenePattern: string,
+): Sheet[] {
+  const allScenes: Scene[] = require(path.join(
+    SCENE_DIRECTORY,
+    feature,
+  )).SCENES;
+  const scenes = allScenes.filter(({ name }) => name.match(scenePattern));
+  const sheetCount = Math.ceil(scenes.length / SCENES_PER_SHEET);
+  return Object.keys(VARIANTS)
+    .filter(variantName => variantName.match(variantPattern))
+    .flatMap(variantName =>
+      Array.from({ length: sheetCount }, (_, index) => ({
+        feature,
+        variantName,
+        sheetNumber: index + 1,
+        scenes: scenes.slice(
+          index * SCENES_PER_SHEET,
+          (index + 1) * SCENES_PER_SHEET,
+        ),
+      })),
+    );
+}
+
 async function captureScene(
   browser: Browser,
   url: string,
@@ -54,7 +88,7 @@ async function captureScene(
   });
   page.on('pageerror', error => console.error(`${filePath}: ${error.stack}`));
   try {
-    await scene.prepare?.(page, settings.uiLanguage ?? 'en');
+    await scene.preparePage?.(page, settings.uiLanguage ?? 'en');
   } catch (error) {
     console.error(`${filePath}: ${error}`);
     process.exitCode = 1;
@@ -63,6 +97,28 @@ async function captureScene(
   const image = await page.screenshot({ path: filePath });
   await page.close();
   return image;
+}
+
+async function captureSheet(
+  browser: Browser,
+  url: string,
+  { feature, variantName, sheetNumber, scenes }: Sheet,
+): Promise<void> {
+  const directory = path.join(OUTPUT_DIRECTORY, feature);
+  mkdirSync(directory, { recursive: true });
+  const images: Buffer[] = [];
+  for (const scene of scenes) {
+    const filePath = path.join(directory, `${scene.name}-${variantName}.png`);
+    images.push(
+      await captureScene(browser, url, scene, VARIANTS[variantName], filePath),
+    );
+  }
+  const sheetPath = path.join(
+    OUTPUT_DIRECTORY,
+    `${feature}-${variantName}-${sheetNumber}.png`,
+  );
+  await writeContactSheet(sheetPath, images);
+  console.log(sheetPath);
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -77,40 +133,14 @@ async function captureScreenshots(): Promise<void> {
     positionals.length > 0
       ? positionals
       : readdirSync(SCENE_DIRECTORY).map(file => path.parse(file).name);
-  const variants = Object.entries(VARIANTS).filter(([name]) =>
-    name.match(values.variant),
+  const sheets = features.flatMap(feature =>
+    listSheets(feature, values.variant, values.scene),
   );
   const server = await startPreviewServer();
   const browser = await launchBrowser();
   try {
-    for (const feature of features) {
-      const allScenes: Scene[] = require(path.join(
-        SCENE_DIRECTORY,
-        feature,
-      )).SCENES;
-      const scenes = allScenes.filter(({ name }) => name.match(values.scene));
-      mkdirSync(path.join(OUTPUT_DIRECTORY, feature), { recursive: true });
-      for (const [variantName, variant] of variants) {
-        for (let start = 0; start < scenes.length; start += SCENES_PER_SHEET) {
-          const images: Buffer[] = [];
-          for (const scene of scenes.slice(start, start + SCENES_PER_SHEET)) {
-            const filePath = path.join(
-              OUTPUT_DIRECTORY,
-              feature,
-              `${scene.name}-${variantName}.png`,
-            );
-            images.push(
-              await captureScene(browser, server.url, scene, variant, filePath),
-            );
-          }
-          const sheetPath = path.join(
-            OUTPUT_DIRECTORY,
-            `${feature}-${variantName}-${start / SCENES_PER_SHEET + 1}.png`,
-          );
-          await writeContactSheet(sheetPath, images);
-          console.log(sheetPath);
-        }
-      }
+    for (const sheet of sheets) {
+      await captureSheet(browser, server.url, sheet);
     }
   } finally {
     await browser.close();

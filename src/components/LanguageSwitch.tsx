@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useStrings, useUiLanguage } from '../context/LocalizationContext';
+import { useStrings, useUiLanguage } from '../context/UiLanguageContext';
 import { SETTING_OPTIONS } from '../engine/settings';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
 import {

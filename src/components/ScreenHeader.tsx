@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useStrings } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
+import { useStrings } from '../context/UiLanguageContext';
 import { commonStrings } from '../localization/commonStrings';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

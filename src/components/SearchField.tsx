@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
 
-import { useStrings } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
+import { useStrings } from '../context/UiLanguageContext';
 import { commonStrings } from '../localization/commonStrings';
 import { AppTextInput } from './AppTextInput';
 import { Card } from './Card';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useStrings } from '../context/LocalizationContext';
 import { usePlatform } from '../context/PlatformContext';
+import { useStrings } from '../context/UiLanguageContext';
 import { useSetupStatus } from '../hooks/useSetupStatus';
 import { commonStrings } from '../localization/commonStrings';
 import type { RootNavigation } from '../navigation/routes';

@@ -1,6 +1,6 @@
-import { useStrings } from '../context/LocalizationContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useToast } from '../context/ToastContext';
+import { useStrings } from '../context/UiLanguageContext';
 import { commonStrings } from '../localization/commonStrings';
 
 /** Returns a function that copies text, and shows a toast with the outcome. */

@@ -1,5 +1,5 @@
-import { useStrings } from '../context/LocalizationContext';
 import { useToast } from '../context/ToastContext';
+import { useStrings } from '../context/UiLanguageContext';
 import type { Settings } from '../engine/settings';
 import { commonStrings } from '../localization/commonStrings';
 import { useSettingsService } from './useSettings';

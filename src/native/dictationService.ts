@@ -4,6 +4,7 @@ import type { SpeechErrorCode } from '../engine/protocol';
 import type { DictationService } from '../services/platform';
 import type { Spec as AppGroupModule } from './NativeAppGroup';
 import type { Spec as SpeechModule } from './NativeSpeech';
+import { createUnsubscribe } from './subscriptions';
 
 export function createDictationService(
   speech: SpeechModule,
@@ -18,25 +19,21 @@ export function createDictationService(
       start: languageTag => speech.start(languageTag),
       stop: () => speech.stop(),
       cancel: () => speech.cancel(),
-      subscribe(listener) {
-        const subscriptions = [
+      subscribe: listener =>
+        createUnsubscribe(
           speech.onPartial(listener.partial),
           speech.onFinal(listener.final),
           speech.onError(code => listener.error(code as SpeechErrorCode)),
-        ];
-        return () =>
-          subscriptions.forEach(subscription => subscription.remove());
-      },
+        ),
     },
     subscribeToUrls(listener) {
       if (!wasLaunchUrlRead) {
         wasLaunchUrlRead = true;
         Linking.getInitialURL().then(url => url && listener(url));
       }
-      const subscription = Linking.addEventListener('url', ({ url }) =>
-        listener(url),
+      return createUnsubscribe(
+        Linking.addEventListener('url', ({ url }) => listener(url)),
       );
-      return () => subscription.remove();
     },
     writeTranscript: json => appGroup.writeTranscript(json),
     deleteTranscript: () => appGroup.deleteTranscript(),

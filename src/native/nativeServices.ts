@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Appearance, AppState, Keyboard, Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import type { PlatformServices, Unsubscribe } from '../services/platform';
+import type { PlatformServices } from '../services/platform';
 import { createDictationService } from './dictationService';
 import { mirrorToAppGroup } from './mirroredStore';
 import { createMmkvStore } from './mmkvStore';
@@ -10,12 +10,7 @@ import NativeAppGroup from './NativeAppGroup';
 import NativeAudio from './NativeAudio';
 import NativeInputMethod from './NativeInputMethod';
 import NativeSpeech from './NativeSpeech';
-
-function createUnsubscribe(
-  ...subscriptions: { remove(): void }[]
-): Unsubscribe {
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
+import { createUnsubscribe } from './subscriptions';
 
 export function createNativeServices(): PlatformServices {
   const isIos = Platform.OS === 'ios';

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { useStrings } from '../context/LocalizationContext';
 import { useTheme } from '../context/ThemeContext';
+import { useStrings } from '../context/UiLanguageContext';
 import { commonStrings } from '../localization/commonStrings';
 import type { TabName } from './routes';
 

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './platform';
 
-export interface Emitter<Listener> {
+interface Emitter<Listener> {
   subscribe(listener: Listener): Unsubscribe;
   emit(notifyListener: (listener: Listener) => void): void;
 }

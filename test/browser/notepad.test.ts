@@ -1,15 +1,18 @@
 import { dragNoteLeft, swipeNoteAway } from '../../dev/browser/noteActions';
-import { getKey, openTab, tapKey } from '../../dev/browser/phoneActions';
+import {
+  getButton,
+  getKey,
+  openTab,
+  tapKey,
+} from '../../dev/browser/phoneActions';
 import { createSampleNotes } from '../../dev/sampleNotes';
 import { setUpPhone } from './phoneFixture';
 
 const startPhone = setUpPhone();
-const NOTES = { notes: JSON.stringify(createSampleNotes()) };
-const WITH_NOTES = { storedValues: { notes: NOTES, notesBackup: NOTES } };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+const SAMPLE_NOTE_STORE = { notes: JSON.stringify(createSampleNotes()) };
+const WITH_NOTES = {
+  storedValues: { notes: SAMPLE_NOTE_STORE, notesBackup: SAMPLE_NOTE_STORE },
+};
 
 async function openNotepad(options) {
   const page = await startPhone(options);

@@ -11,7 +11,7 @@ async function focusTestField(options = {}) {
   return { page, field };
 }
 
-function getButton(page, name) {
+function getKeyboardButton(page, name) {
   return page
     .getByTestId('keyboard')
     .getByRole('button', { name, exact: true });
@@ -27,7 +27,7 @@ test('a suggestion completes a Santali word, and the globe switches to English',
   const { page, field } = await focusTestField();
 
   await tapKeys(page, 'ᱡᱚᱦ');
-  await tapKey(getButton(page, 'ᱡᱚᱦᱟᱨ'));
+  await tapKey(getKeyboardButton(page, 'ᱡᱚᱦᱟᱨ'));
   await tapKey(getKey(page, 'globe'));
   await tapKeys(page, 'friend');
 
@@ -62,8 +62,8 @@ test('dictation inserts the recognized text', async () => {
   });
 
   await tapKey(getKey(page, 'mic'));
-  await tapKey(getButton(page, 'Continue'));
-  await tapKey(getButton(page, 'Stop'));
+  await tapKey(getKeyboardButton(page, 'Continue'));
+  await tapKey(getKeyboardButton(page, 'Stop'));
   await getKey(page, 'space').waitFor();
 
   expect(await field.inputValue()).toBe('I am learning Ol Chiki');

@@ -27,7 +27,7 @@ function findStyleValue(element, property) {
     : findStyleValue(element.parent, property);
 }
 
-function findWeakColorPairs() {
+function findLowContrastPairs() {
   return findVisibleElements(({ type }) => /^Text/.test(type))
     .map(text => [
       findStyleValue(text, 'color'),
@@ -56,11 +56,11 @@ async function inspectScreenState(stateName) {
     role: type === 'TextInput' ? 'textbox' : props.role,
     label: props.accessibilityLabel ?? props['aria-label'],
   }));
-  const lightPairs = findWeakColorPairs();
+  const lightPairs = findLowContrastPairs();
   act(() => device.isDeviceDark.setValue(true));
   return {
     controls,
-    weakColorPairs: [...lightPairs, ...findWeakColorPairs()],
+    lowContrastPairs: [...lightPairs, ...findLowContrastPairs()],
     strayTexts: findStrayTexts(),
   };
 }
@@ -79,7 +79,7 @@ describe.each(SCREEN_STATE_NAMES)('%s', stateName => {
   });
 
   it('has a text contrast of 4.5:1 in both themes', () => {
-    expect(report.weakColorPairs).toEqual([]);
+    expect(report.lowContrastPairs).toEqual([]);
   });
 
   // A browser draws such text, but a phone drops it and reports an error.

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { UiLanguage } from '../../../src/engine/settings';
 import { dictionaryStrings } from '../../../src/localization/dictionaryStrings';
 import { getKey, openTab, tapKey } from '../../browser/phoneActions';
-import type { Scene } from '../scene';
+import { LANDSCAPE, type Scene } from '../scene';
 
 const DICTIONARY_CHUNK = '**/bundledDictionary*';
 
@@ -27,13 +27,13 @@ async function openKeyboard(page: Page, language: UiLanguage): Promise<void> {
 }
 
 export const SCENES: Scene[] = [
-  { name: 'empty', prepare: page => enterQuery(page, '') },
-  { name: 'ol-chiki-results', prepare: page => enterQuery(page, 'ᱫᱟ') },
-  { name: 'english-results', prepare: page => enterQuery(page, 'bamboo') },
-  { name: 'no-results', prepare: page => enterQuery(page, 'xqzv') },
+  { name: 'empty', preparePage: page => enterQuery(page, '') },
+  { name: 'ol-chiki-results', preparePage: page => enterQuery(page, 'ᱫᱟ') },
+  { name: 'english-results', preparePage: page => enterQuery(page, 'bamboo') },
+  { name: 'no-results', preparePage: page => enterQuery(page, 'xqzv') },
   {
     name: 'in-app-keyboard',
-    async prepare(page, language) {
+    async preparePage(page, language) {
       await openKeyboard(page, language);
       await tapKey(getKey(page, 'key:ᱥ'));
       await tapKey(getKey(page, 'key:ᱮ'));
@@ -41,15 +41,18 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'entry-copied',
-    async prepare(page, language) {
+    async preparePage(page, language) {
       await openEntry(page, 'ᱫᱟᱜ');
       await page.getByLabel(dictionaryStrings[language].copyWord).click();
     },
   },
-  { name: 'entry-unconfirmed', prepare: page => openEntry(page, 'ᱯᱷᱚᱠᱯᱷᱚᱠ') },
+  {
+    name: 'entry-unconfirmed',
+    preparePage: page => openEntry(page, 'ᱯᱷᱚᱠᱯᱷᱚᱠ'),
+  },
   {
     name: 'entry-end',
-    async prepare(page, language) {
+    async preparePage(page, language) {
       await openEntry(page, 'ᱞᱟᱹᱜᱤᱫ');
       await page
         .getByText(dictionaryStrings[language].modelLabelledNotice)
@@ -58,7 +61,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'recent-lookups',
-    async prepare(page) {
+    async preparePage(page) {
       for (const headword of ['ᱚᱲᱟᱜ', 'ᱥᱟᱹᱜᱩᱱ ᱫᱟᱨᱟᱢ', 'ᱡᱚᱦᱟᱨ']) {
         await openEntry(page, headword);
       }
@@ -67,23 +70,23 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'in-app-keyboard-landscape',
-    options: { width: 740, height: 360 },
-    async prepare(page, language) {
+    options: LANDSCAPE,
+    async preparePage(page, language) {
       await openKeyboard(page, language);
       await tapKey(getKey(page, 'key:ᱥ'));
     },
   },
-  { name: 'in-app-keyboard-empty', prepare: openKeyboard },
+  { name: 'in-app-keyboard-empty', preparePage: openKeyboard },
   {
     name: 'loading',
-    async prepare(page) {
+    async preparePage(page) {
       await page.route(DICTIONARY_CHUNK, () => {});
       await openTab(page, 'Dictionary');
     },
   },
   {
     name: 'load-failed',
-    async prepare(page) {
+    async preparePage(page) {
       await page.route(DICTIONARY_CHUNK, route => route.abort());
       await openTab(page, 'Dictionary');
     },

@@ -12,10 +12,10 @@ async function causeRenderFailure(page: Page): Promise<void> {
 }
 
 export const SCENES: Scene[] = [
-  { name: 'notes-saved', prepare: causeRenderFailure },
+  { name: 'notes-saved', preparePage: causeRenderFailure },
   {
     name: 'notes-unsaved',
-    async prepare(page, uiLanguage) {
+    async preparePage(page, uiLanguage) {
       const { newNote, noteText } = notepadStrings[uiLanguage];
       await page.evaluate('window.preview.device.stores.notes.isFull = true');
       await openTab(page, 'Notepad');

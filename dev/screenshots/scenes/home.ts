@@ -1,24 +1,23 @@
-import type { Scene } from '../scene';
+import { LANDSCAPE, SELECTED_STATUS, type Scene } from '../scene';
 
-const ENABLED = { isEnabled: true, isSelected: false };
-const SELECTED = { isEnabled: true, isSelected: true };
+const ENABLED_STATUS = { isEnabled: true, isSelected: false };
 
 export const SCENES: Scene[] = [
   { name: 'not-enabled' },
-  { name: 'enabled', options: { inputMethodStatus: ENABLED } },
-  { name: 'ready', options: { inputMethodStatus: SELECTED } },
+  { name: 'enabled', options: { inputMethodStatus: ENABLED_STATUS } },
+  { name: 'ready', options: { inputMethodStatus: SELECTED_STATUS } },
   {
     name: 'ios-enabled',
-    options: { platform: 'ios', inputMethodStatus: ENABLED },
+    options: { platform: 'ios', inputMethodStatus: ENABLED_STATUS },
   },
   {
     name: 'typing',
-    options: { inputMethodStatus: SELECTED },
-    prepare: page => page.getByRole('textbox').fill('ᱡᱚ'),
+    options: { inputMethodStatus: SELECTED_STATUS },
+    preparePage: page => page.getByRole('textbox').fill('ᱡᱚ'),
   },
   {
     name: 'typing-landscape',
-    options: { inputMethodStatus: SELECTED, width: 740, height: 360 },
-    prepare: page => page.getByRole('textbox').fill('ᱡᱚ'),
+    options: { inputMethodStatus: SELECTED_STATUS, ...LANDSCAPE },
+    preparePage: page => page.getByRole('textbox').fill('ᱡᱚ'),
   },
 ];

@@ -2,12 +2,11 @@ import type { Page } from 'playwright-core';
 
 import type { PhoneOptions } from '../../browser/browser';
 import { getKey, holdKey, tapKey } from '../../browser/phoneActions';
-import type { Scene } from '../scene';
+import { LANDSCAPE, SELECTED_STATUS, type Scene } from '../scene';
 
 const LONG_PRESS_DURATION_MS = 500;
-const LANDSCAPE = { width: 740, height: 360 };
 const TABLET = { width: 800, height: 1100 };
-const JOH = ['key:ᱡ', 'key:ᱚ', 'key:ᱦ'];
+const WORD_PREFIX_KEYS = ['key:ᱡ', 'key:ᱚ', 'key:ᱦ'];
 
 /** A node id to tap, or a node to hold, and then to release or not. */
 type Step = string | { hold: string; isReleased?: boolean };
@@ -32,10 +31,10 @@ function createScene(
   return {
     name,
     options: {
-      inputMethodStatus: { isEnabled: true, isSelected: true },
+      inputMethodStatus: SELECTED_STATUS,
       ...options,
     },
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('textbox').focus();
       for (const step of steps) {
         await runStep(page, step);
@@ -47,14 +46,14 @@ function createScene(
 const OPEN_MENU: Step = { hold: 'globe', isReleased: true };
 
 export const SCENES: Scene[] = [
-  createScene('ol-chiki', JOH),
+  createScene('ol-chiki', WORD_PREFIX_KEYS),
   createScene(
     'long-words',
     [...'ᱦᱤᱡᱩᱜᱼᱟᱠ'].map(text => `key:${text}`),
   ),
   createScene('variants', [{ hold: 'key:ᱟ' }]),
   createScene('key-preview', [{ hold: 'key:ᱨ' }]),
-  createScene('phonetic', JOH, {
+  createScene('phonetic', WORD_PREFIX_KEYS, {
     settings: { olChikiArrangement: 'phonetic' },
   }),
   createScene('english', ['globe', 'key:t', 'key:o', 'key:m', 'key:o']),
@@ -65,7 +64,7 @@ export const SCENES: Scene[] = [
   createScene('more-symbols', ['globe', 'page:symbols', 'page:moreSymbols']),
   createScene('layout-menu', [OPEN_MENU]),
   createScene('remove-word', [
-    ...JOH,
+    ...WORD_PREFIX_KEYS,
     { hold: 'candidate:0', isReleased: true },
   ]),
   createScene('emoji', ['emoji']),
@@ -78,19 +77,21 @@ export const SCENES: Scene[] = [
   createScene('password', [], { fieldKind: 'password' }),
   createScene('email', [], { fieldKind: 'email' }),
   createScene('phone', [], { fieldKind: 'phone' }),
-  createScene('ios', JOH, { platform: 'ios' }),
-  createScene('one-handed-short', JOH, {
+  createScene('ios', WORD_PREFIX_KEYS, { platform: 'ios' }),
+  createScene('one-handed-short', WORD_PREFIX_KEYS, {
     settings: { oneHandedMode: 'right', keyboardHeight: 'short' },
   }),
-  createScene('high-contrast', JOH, { settings: { highContrast: true } }),
+  createScene('high-contrast', WORD_PREFIX_KEYS, {
+    settings: { highContrast: true },
+  }),
   createScene('high-contrast-menu', ['globe', OPEN_MENU], {
     settings: { highContrast: true, keyboardHeight: 'tall' },
   }),
-  createScene('landscape', JOH, LANDSCAPE),
+  createScene('landscape', WORD_PREFIX_KEYS, LANDSCAPE),
   createScene('landscape-emoji', ['emoji'], LANDSCAPE),
   createScene('landscape-menu', [OPEN_MENU], LANDSCAPE),
   createScene('landscape-variants', [{ hold: 'key:ᱨ' }], LANDSCAPE),
-  createScene('tablet', JOH, TABLET),
+  createScene('tablet', WORD_PREFIX_KEYS, TABLET),
   createScene('tablet-emoji', ['emoji'], TABLET),
   createScene('tablet-menu', ['globe', OPEN_MENU], TABLET),
 ];

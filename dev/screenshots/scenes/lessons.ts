@@ -7,12 +7,12 @@ import type {
   Exercise,
   Lesson,
 } from '../../../src/services/lessons/courseSchema';
-import { getName } from '../../../src/services/lessons/symbolLabels';
+import { getSymbolName } from '../../../src/services/lessons/symbolLabels';
 import { createLearner, type Learner } from '../../browser/lessonActions';
 import { openTab } from '../../browser/phoneActions';
 import { createZigzag, traceGlyph } from '../../lessons/simulatedStrokes';
 import { createProgressOptions } from '../../lessons/storedProgress';
-import type { Scene } from '../scene';
+import { LANDSCAPE, type Scene } from '../scene';
 
 type Strings = (typeof lessonStrings)['en'];
 
@@ -27,7 +27,7 @@ function createLessonScene(
   return {
     name,
     options: createProgressOptions(ALL_SCORES.slice(0, lesson.order - 1)),
-    async prepare(page, language) {
+    async preparePage(page, language) {
       const learner = createLearner(page, language);
       await learner.openLesson(lesson);
       await play?.(learner, lesson, lessonStrings[language]);
@@ -77,12 +77,12 @@ function createResultScene(
 function createChartScene(name: string, symbolText?: string): Scene {
   return {
     name,
-    async prepare(page, language) {
+    async preparePage(page, language) {
       const learner = createLearner(page, language);
       await openTab(page, 'Learn');
       await learner.pressButton(courseStrings[language].alphabetChart);
       if (symbolText) {
-        await learner.pressButton(getName(symbolText, language));
+        await learner.pressButton(getSymbolName(symbolText, language));
       }
     },
   };
@@ -92,12 +92,12 @@ export const SCENES: Scene[] = [
   {
     name: 'list',
     options: createProgressOptions([100, 80]),
-    prepare: page => openTab(page, 'Learn'),
+    preparePage: page => openTab(page, 'Learn'),
   },
   {
     name: 'list-end',
     options: createProgressOptions(ALL_SCORES.slice(1)),
-    async prepare(page, language) {
+    async preparePage(page, language) {
       await openTab(page, 'Learn');
       await page
         .getByText(courseStrings[language].voiceNotice)
@@ -117,7 +117,7 @@ export const SCENES: Scene[] = [
   createTracingScene('tracing-passed', traceGlyph('ᱚ')),
   {
     ...createTracingScene('tracing-landscape', []),
-    options: { width: 740, height: 360 },
+    options: LANDSCAPE,
   },
   createLessonScene('leave', 'row-1', async (learner, _lesson, strings) => {
     await learner.pressContinue();
@@ -149,7 +149,7 @@ export const SCENES: Scene[] = [
   ),
   {
     ...createQuestionScene('build-landscape', 'row-1', 'copy'),
-    options: { width: 740, height: 360 },
+    options: LANDSCAPE,
   },
   createQuestionScene('build-recall', 'typing', 'recall'),
   createQuestionScene('build-digits', 'digits-0-4', 'copy'),

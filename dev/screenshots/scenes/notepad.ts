@@ -1,42 +1,38 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import type { UiLanguage } from '../../../src/engine/settings';
 import { notepadStrings } from '../../../src/localization/notepadStrings';
 import { MAX_NOTE_CHARACTER_COUNT } from '../../../src/services/notes/noteDraft';
 import type { PhoneOptions } from '../../browser/browser';
 import { dragNoteLeft, swipeNoteAway } from '../../browser/noteActions';
-import { openTab } from '../../browser/phoneActions';
+import { getButton, openTab } from '../../browser/phoneActions';
 import { createSampleNotes } from '../../sampleNotes';
-import type { Scene } from '../scene';
+import { LANDSCAPE, SELECTED_STATUS, type Scene } from '../scene';
 
 type Strings = (typeof notepadStrings)[UiLanguage];
 
-const NOTES = { notes: JSON.stringify(createSampleNotes()) };
+const SAMPLE_NOTE_STORE = { notes: JSON.stringify(createSampleNotes()) };
 const NO_NOTES: PhoneOptions = {
-  inputMethodStatus: { isEnabled: true, isSelected: true },
+  inputMethodStatus: SELECTED_STATUS,
 };
 const WITH_NOTES: PhoneOptions = {
   ...NO_NOTES,
-  storedValues: { notes: NOTES, notesBackup: NOTES },
+  storedValues: { notes: SAMPLE_NOTE_STORE, notesBackup: SAMPLE_NOTE_STORE },
 };
 
 function createScene(
   name: string,
   options: PhoneOptions,
-  prepare?: (page: Page, strings: Strings) => Promise<void>,
+  preparePage?: (page: Page, strings: Strings) => Promise<void>,
 ): Scene {
   return {
     name,
     options,
-    async prepare(page, uiLanguage) {
+    async preparePage(page, uiLanguage) {
       await openTab(page, 'Notepad');
-      await prepare?.(page, notepadStrings[uiLanguage]);
+      await preparePage?.(page, notepadStrings[uiLanguage]);
     },
   };
-}
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function writeNote(
@@ -72,7 +68,7 @@ export const SCENES: Scene[] = [
   }),
   createScene('recovered', {
     ...NO_NOTES,
-    storedValues: { notes: { notes: '[{"id' }, notesBackup: NOTES },
+    storedValues: { notes: { notes: '[{"id' }, notesBackup: SAMPLE_NOTE_STORE },
   }),
   createScene('list-save-failed', WITH_NOTES, async page => {
     await fillStorage(page);
@@ -86,7 +82,7 @@ export const SCENES: Scene[] = [
   ),
   createScene(
     'editor-landscape',
-    { ...NO_NOTES, width: 740, height: 360 },
+    { ...NO_NOTES, ...LANDSCAPE },
     (page, strings) => writeNote(page, strings, 'ᱥᱟᱹᱜᱩᱱ ᱥᱮᱛᱟᱜ'),
   ),
   createScene('editor-copied', WITH_NOTES, async (page, strings) => {

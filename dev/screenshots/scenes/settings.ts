@@ -6,16 +6,19 @@ import { settingsStrings } from '../../../src/localization/settingsStrings';
 import { voiceStrings } from '../../../src/localization/voiceStrings';
 import type { PhoneOptions } from '../../browser/browser';
 import { openTab } from '../../browser/phoneActions';
-import type { Scene } from '../scene';
+import { LANDSCAPE, SELECTED_STATUS, type Scene } from '../scene';
 
 type Strings = (typeof voiceStrings &
   typeof settingsStrings &
   typeof aboutStrings)[UiLanguage];
 
-const READY: PhoneOptions = {
-  inputMethodStatus: { isEnabled: true, isSelected: true },
+const ANDROID_AFTER_SETUP: PhoneOptions = {
+  inputMethodStatus: SELECTED_STATUS,
 };
-const IOS: PhoneOptions = { ...READY, platform: 'ios' };
+const IOS_AFTER_SETUP: PhoneOptions = {
+  ...ANDROID_AFTER_SETUP,
+  platform: 'ios',
+};
 
 /** A scene that presses the buttons named by `getPath`, then scrolls to the end if asked. */
 function createScene(
@@ -27,7 +30,7 @@ function createScene(
   return {
     name,
     options,
-    async prepare(page, uiLanguage) {
+    async preparePage(page, uiLanguage) {
       await openTab(page, 'Settings');
       for (const label of getPath({
         ...voiceStrings[uiLanguage],
@@ -49,22 +52,28 @@ async function scrollToEnd(page: Page): Promise<void> {
 }
 
 export const SCENES: Scene[] = [
-  createScene('list', READY),
-  createScene('list-end', READY, () => [], true),
+  createScene('list', ANDROID_AFTER_SETUP),
+  createScene('list-end', ANDROID_AFTER_SETUP, () => [], true),
   createScene('list-setup', {}),
-  createScene('list-ios', IOS, () => [], true),
-  createScene('voice-language', READY, strings => [strings.languageLabel]),
-  createScene('clear-words', READY, strings => [strings.clearWords]),
-  createScene('clear-words-ios', IOS, strings => [strings.clearWords]),
-  createScene('words-cleared', READY, strings => [
+  createScene('list-ios', IOS_AFTER_SETUP, () => [], true),
+  createScene('voice-language', ANDROID_AFTER_SETUP, strings => [
+    strings.languageLabel,
+  ]),
+  createScene('clear-words', ANDROID_AFTER_SETUP, strings => [
+    strings.clearWords,
+  ]),
+  createScene('clear-words-ios', IOS_AFTER_SETUP, strings => [
+    strings.clearWords,
+  ]),
+  createScene('words-cleared', ANDROID_AFTER_SETUP, strings => [
     strings.clearWords,
     strings.clear,
   ]),
-  createScene('layout', READY, strings => [strings.layout]),
+  createScene('layout', ANDROID_AFTER_SETUP, strings => [strings.layout]),
   createScene(
     'layout-changed',
     {
-      ...READY,
+      ...ANDROID_AFTER_SETUP,
       settings: {
         olChikiArrangement: 'phonetic',
         keyboardHeight: 'tall',
@@ -77,16 +86,23 @@ export const SCENES: Scene[] = [
   ),
   createScene(
     'layout-landscape',
-    { ...READY, width: 740, height: 360 },
+    { ...ANDROID_AFTER_SETUP, ...LANDSCAPE },
     strings => [strings.layout],
   ),
-  createScene('about', READY, strings => [strings.aboutAndPrivacy]),
-  createScene('about-end', READY, strings => [strings.aboutAndPrivacy], true),
-  createScene('credits', READY, strings => [
+  createScene('about', ANDROID_AFTER_SETUP, strings => [
+    strings.aboutAndPrivacy,
+  ]),
+  createScene(
+    'about-end',
+    ANDROID_AFTER_SETUP,
+    strings => [strings.aboutAndPrivacy],
+    true,
+  ),
+  createScene('credits', ANDROID_AFTER_SETUP, strings => [
     strings.aboutAndPrivacy,
     strings.credits,
   ]),
-  createScene('license', READY, strings => [
+  createScene('license', ANDROID_AFTER_SETUP, strings => [
     strings.aboutAndPrivacy,
     strings.credits,
     'Noto Sans Ol Chiki',

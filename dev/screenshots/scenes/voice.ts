@@ -10,17 +10,17 @@ import {
   replaceScripts,
   SPEECH_STEP_INTERVAL_MS,
 } from '../../fakes/fakeSpeech';
-import type { Scene } from '../scene';
+import { LANDSCAPE, type Scene } from '../scene';
 
 const NOTICE_SEEN = {
   keyboard: { hasSeenVoiceNotice: 'true' },
   app: { hasSeenVoiceNotice: 'true' },
 };
 const SENTENCE = 'জহার চেদ লেকা মেনামা';
-const SPEAKING = {
+const SUCCESSFUL_SPEECH = {
   scripts: replaceScripts({ partials: [SENTENCE], final: SENTENCE }),
 };
-const INTERRUPTED = {
+const INTERRUPTED_SPEECH = {
   scripts: replaceScripts({ partials: [SENTENCE], error: 'failed' }),
 };
 
@@ -44,37 +44,37 @@ function createPanelScene(name: string, speech: SpeechSetup): Scene {
   return {
     name,
     options: { speech, storedValues: NOTICE_SEEN },
-    prepare: tapMic,
+    preparePage: tapMic,
   };
 }
 
 function createDictationScene(
   name: string,
   speech: SpeechSetup,
-  prepare: Scene['prepare'] = openDictation,
+  preparePage: Scene['preparePage'] = openDictation,
 ): Scene {
   return {
     name: `dictation-${name}`,
     options: { platform: 'ios', speech, storedValues: NOTICE_SEEN },
-    prepare,
+    preparePage,
   };
 }
 
 export const SCENES: Scene[] = [
-  { name: 'notice', prepare: tapMic },
-  createPanelScene('listening', SPEAKING),
+  { name: 'notice', preparePage: tapMic },
+  createPanelScene('listening', SUCCESSFUL_SPEECH),
   createPanelScene('offline', { isOnline: false }),
   createPanelScene('permission', { hasPermission: false }),
   createPanelScene('failed', {
     scripts: replaceScripts({ partials: [], error: 'failed' }),
   }),
-  createPanelScene('failed-with-text', INTERRUPTED),
+  createPanelScene('failed-with-text', INTERRUPTED_SPEECH),
   createPanelScene('no-recognizer', { hasRecognizer: false }),
   createPanelScene('unsupported', { scripts: {} }),
   {
     name: 'ios-handoff',
     options: { platform: 'ios' },
-    async prepare(page) {
+    async preparePage(page) {
       // As without Full Access, the app does not open.
       await page.evaluate('window.preview.device.openUrl = () => {}');
       await tapMic(page);
@@ -83,7 +83,7 @@ export const SCENES: Scene[] = [
   {
     name: 'ios-transcript',
     options: { platform: 'ios' },
-    async prepare(page) {
+    async preparePage(page) {
       const json = serializeTranscript(SENTENCE, 'sat', Date.now());
       await page.evaluate(
         value => window.preview.device.transcriptJson.setValue(value),
@@ -95,10 +95,10 @@ export const SCENES: Scene[] = [
   {
     name: 'dictation-notice',
     options: { platform: 'ios' },
-    prepare: openDictation,
+    preparePage: openDictation,
   },
-  createDictationScene('listening', SPEAKING),
-  createDictationScene('done', SPEAKING, async (page, uiLanguage) => {
+  createDictationScene('listening', SUCCESSFUL_SPEECH),
+  createDictationScene('done', SUCCESSFUL_SPEECH, async (page, uiLanguage) => {
     await openDictation(page);
     await page
       .getByRole('button', { name: voiceStrings[uiLanguage].actions.stop })
@@ -107,31 +107,29 @@ export const SCENES: Scene[] = [
   }),
   createDictationScene('offline', { isOnline: false }),
   createDictationScene('permission', { hasPermission: false }),
-  createDictationScene('failed-with-text', INTERRUPTED),
+  createDictationScene('failed-with-text', INTERRUPTED_SPEECH),
   {
     name: 'dictation-landscape',
     options: {
-      width: 740,
-      height: 360,
+      ...LANDSCAPE,
       platform: 'ios',
-      speech: INTERRUPTED,
+      speech: INTERRUPTED_SPEECH,
       storedValues: NOTICE_SEEN,
     },
-    prepare: openDictation,
+    preparePage: openDictation,
   },
   {
     name: 'landscape-notice',
-    options: { width: 740, height: 360 },
-    prepare: tapMic,
+    options: LANDSCAPE,
+    preparePage: tapMic,
   },
   {
     name: 'landscape-listening',
     options: {
-      width: 740,
-      height: 360,
-      speech: SPEAKING,
+      ...LANDSCAPE,
+      speech: SUCCESSFUL_SPEECH,
       storedValues: NOTICE_SEEN,
     },
-    prepare: tapMic,
+    preparePage: tapMic,
   },
 ];

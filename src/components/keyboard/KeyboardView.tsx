@@ -11,6 +11,7 @@ import {
 } from '../../engine/host/textBuffer';
 import { useIsDeviceDark } from '../../hooks/useIsDeviceDark';
 import { useKeyboardEngine } from '../../hooks/useKeyboardEngine';
+import { useKeyboardEnvironment } from '../../hooks/useKeyboardEnvironment';
 import { useSettings } from '../../hooks/useSettings';
 import { createAppEngineHost } from './appEngineHost';
 import { KeyboardSurface } from './KeyboardSurface';
@@ -39,7 +40,7 @@ export function KeyboardView({
   const { stores } = usePlatform();
   const settings = useSettings();
   const isDeviceDark = useIsDeviceDark();
-  const { width: screenWidth, height: screenHeight } = useWindowDimensions();
+  const { width: screenWidth } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const width = measuredWidth ?? screenWidth;
   const buffer = useRef(createTextBuffer(text));
@@ -61,22 +62,7 @@ export function KeyboardView({
     () => getTextContext(buffer.current),
   );
 
-  useEffect(() => {
-    sendEvent({
-      type: 'environment',
-      environment: {
-        platform: 'app',
-        width,
-        screenWidth,
-        screenHeight,
-        isDeviceDark,
-        isScreenReaderEnabled: false,
-        needsNextKeyboardKey: false,
-        hasFullAccess: true,
-        isStorageAvailable: true,
-      },
-    });
-  }, [sendEvent, width, screenWidth, screenHeight, isDeviceDark]);
+  useKeyboardEnvironment(sendEvent, { platform: 'app', width, isDeviceDark });
 
   useEffect(() => {
     sendEvent({

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { SETTING_OPTIONS, type VoiceLanguage } from '../../engine/settings';
 import { voiceStrings } from '../../localization/voiceStrings';
 

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import { useStrings } from '../../context/LocalizationContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import {
   describeVoiceState,
   isWrittenInOlChiki,

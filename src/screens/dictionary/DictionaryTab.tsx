@@ -8,9 +8,9 @@ import {
   createDictionaryLoader,
   loadBundledDictionary,
 } from '../../services/dictionary/dictionaryLoader';
-import type { DictionaryParamList } from './dictionaryRoutes';
 import { EntryScreen } from './EntryScreen';
 import { LoadStatusScreen } from './LoadStatusScreen';
+import type { DictionaryParamList } from './routes';
 import { SearchScreen } from './SearchScreen';
 
 const Stack = createStackNavigator<DictionaryParamList>();

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
 import type { DictionaryEntry } from '../../services/dictionary/dictionaryEntry';
 import {

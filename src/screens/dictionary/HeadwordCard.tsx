@@ -5,11 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useCopyText } from '../../hooks/useCopyText';
 import { createSearchKey } from '../../language/spelling';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
+import { clampValue } from '../../math/numbers';
 import type { DictionaryEntry } from '../../services/dictionary/dictionaryEntry';
 
 const MAX_HEADWORD_SIZE = 44;
@@ -24,7 +25,7 @@ function getHeadwordSize(headword: string): number {
     ...headword.split(' ').map(word => createSearchKey(word).length),
   );
   const fittingSize = Math.floor(LINE_CAPACITY / letterCount);
-  return Math.max(MIN_HEADWORD_SIZE, Math.min(MAX_HEADWORD_SIZE, fittingSize));
+  return clampValue(fittingSize, MIN_HEADWORD_SIZE, MAX_HEADWORD_SIZE);
 }
 
 export function HeadwordCard({

@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
 import type { Dictionary } from '../../services/dictionary/dictionary';
 import { MAX_RESULT_COUNT } from '../../services/dictionary/sortedIndex';

@@ -12,14 +12,14 @@ import { KeyboardView } from '../../components/keyboard/KeyboardView';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SearchField } from '../../components/SearchField';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useSearchFocus } from '../../hooks/useSearchFocus';
 import { commonStrings } from '../../localization/commonStrings';
 import { dictionaryStrings } from '../../localization/dictionaryStrings';
-import type { DictionaryScreenProps } from './dictionaryRoutes';
 import { KeyboardToggle } from './KeyboardToggle';
 import { RecentLookups } from './RecentLookups';
+import type { DictionaryScreenProps } from './routes';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen({

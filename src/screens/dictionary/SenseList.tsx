@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useUiLanguage } from '../../context/UiLanguageContext';
 import { formatNumber } from '../../localization/numbers';
 
 export function SenseList({ senses }: { senses: string[] }): ReactElement {

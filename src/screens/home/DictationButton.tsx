@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useSettings } from '../../hooks/useSettings';
 import { voiceStrings } from '../../localization/voiceStrings';
 import type { RootNavigation } from '../../navigation/routes';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { LETTERS } from '../../language/olChiki';
 import { commonStrings } from '../../localization/commonStrings';
 import { GREETING, homeStrings } from '../../localization/homeStrings';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { homeStrings } from '../../localization/homeStrings';
 import { formatNumber } from '../../localization/numbers';
 

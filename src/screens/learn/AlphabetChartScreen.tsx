@@ -6,15 +6,18 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Touchable } from '../../components/Touchable';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { VOWELS } from '../../language/olChiki';
 import { courseStrings } from '../../localization/lessonStrings';
 import { getCourse } from '../../services/lessons/course';
-import { getLatinText, getName } from '../../services/lessons/symbolLabels';
+import {
+  getLatinText,
+  getSymbolName,
+} from '../../services/lessons/symbolLabels';
 import { CARD_SHADOW } from '../../styles/shadows';
 import { Glyph } from './Glyph';
-import type { LearnScreenProps } from './learnRoutes';
+import type { LearnScreenProps } from './routes';
 
 interface SymbolTileProps {
   text: string;
@@ -28,7 +31,7 @@ function SymbolTile({ text, onPress }: SymbolTileProps): ReactElement {
   return (
     <View style={tw`w-1/5 p-1`}>
       <Touchable
-        aria-label={getName(text, useUiLanguage())}
+        aria-label={getSymbolName(text, useUiLanguage())}
         onPress={onPress}
         style={[
           tw`grow items-center py-1 rounded-tile bg-${

@@ -3,11 +3,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getClips } from '../../services/lessons/clips';
-import { getName } from '../../services/lessons/symbolLabels';
+import { getSymbolName } from '../../services/lessons/symbolLabels';
 import { useClipPlayer } from './useLessonServices';
 
 interface AudioTileProps extends PropsWithChildren {
@@ -24,7 +24,7 @@ export function AudioTile({
 }: AudioTileProps): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
-  const name = getName(text, useUiLanguage());
+  const name = getSymbolName(text, useUiLanguage());
   const player = useClipPlayer();
   return (
     <Touchable

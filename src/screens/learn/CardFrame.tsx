@@ -4,8 +4,8 @@ import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
 
 interface CardFrameProps extends PropsWithChildren {

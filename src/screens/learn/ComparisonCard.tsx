@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getLatinText, getName } from '../../services/lessons/symbolLabels';
+import {
+  getLatinText,
+  getSymbolName,
+} from '../../services/lessons/symbolLabels';
 import { AudioTile } from './AudioTile';
 import { CardFrame } from './CardFrame';
 import { Glyph } from './Glyph';
-import { useAutoPlay } from './useLessonServices';
+import { useAutoPlay } from './useAutoPlay';
 
 /** Shows two look-alike letters side by side. */
 export function ComparisonCard({ letters }: { letters: string }): ReactElement {
@@ -24,7 +27,9 @@ export function ComparisonCard({ letters }: { letters: string }): ReactElement {
         {[...letters].map(letter => (
           <AudioTile key={letter} text={letter} style={tw`flex-1 gap-1 pb-4`}>
             <Glyph text={letter} size={104} color="primary" />
-            <AppText variant="heading">{getName(letter, language)}</AppText>
+            <AppText variant="heading">
+              {getSymbolName(letter, language)}
+            </AppText>
             <AppText color="textSecondary">{`“${getLatinText(
               letter,
             )}”`}</AppText>

@@ -6,20 +6,20 @@ import { Button } from '../../components/Button';
 import { FadeIn } from '../../components/FadeIn';
 import { Icon } from '../../components/Icon';
 import { TONES } from '../../components/tones';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getSubject } from '../../services/lessons/clips';
-import { findSymbol, findWord } from '../../services/lessons/course';
+import { getExerciseSubject } from '../../services/lessons/clips';
+import { findSymbol, findPracticeWord } from '../../services/lessons/course';
 import type { Exercise } from '../../services/lessons/courseSchema';
 import {
   getDisplayText,
   getLatinText,
 } from '../../services/lessons/symbolLabels';
 import { StepFooter } from './StepFooter';
+import { useAutoPlay } from './useAutoPlay';
 import { useGuardedPress } from './useGuardedPress';
-import { useAutoPlay } from './useLessonServices';
 
 const MAX_FEEDBACK_SCALE = 1.3;
 
@@ -32,7 +32,7 @@ interface FeedbackPanelProps {
 /** Restates what the exercise taught: "ᱞ as in ᱚᱞ", "ᱛᱤ · hand" or "᱓ · 3". */
 function useExplanation(exercise: Exercise): string {
   const strings = useStrings(lessonStrings);
-  const subject = getSubject(exercise);
+  const subject = getExerciseSubject(exercise);
   if (exercise.variant === 'gap') {
     return strings.asIn(getDisplayText(exercise.answer), subject);
   }
@@ -41,7 +41,7 @@ function useExplanation(exercise: Exercise): string {
     return strings.asIn(getDisplayText(subject), exampleWord);
   }
   return `${getDisplayText(subject)} · ${
-    findWord(subject)?.meaning ?? getLatinText(subject)
+    findPracticeWord(subject)?.meaning ?? getLatinText(subject)
   }`;
 }
 
@@ -63,7 +63,7 @@ export function FeedbackPanel({
     maxFontSizeMultiplier: MAX_FEEDBACK_SCALE,
   };
 
-  useAutoPlay(getSubject(exercise), isCorrect);
+  useAutoPlay(getExerciseSubject(exercise), isCorrect);
   useAnnouncement(`${title} ${explanation}`);
 
   return (

@@ -1,11 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  getDistance,
-  type Point,
-  type Stroke,
-} from '../../services/lessons/tracingJudge';
+import type { Point } from '../../engine/drawing/frames';
+import { getDistance, type Stroke } from '../../services/lessons/tracingJudge';
 
 /** A fraction of the canvas, a little under the width of the font's lines. */
 const INK_WIDTH = 0.07;

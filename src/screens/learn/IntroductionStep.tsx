@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { useStrings } from '../../context/LocalizationContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getSymbol } from '../../services/lessons/course';
 import type { Introduction } from '../../services/lessons/courseSchema';

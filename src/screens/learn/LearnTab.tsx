@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useStackOptions } from '../../navigation/useStackOptions';
 import { AlphabetChartScreen } from './AlphabetChartScreen';
-import type { LearnParamList } from './learnRoutes';
 import { LessonListScreen } from './LessonListScreen';
+import type { LearnParamList } from './routes';
 import { SymbolScreen } from './SymbolScreen';
 
 const Stack = createStackNavigator<LearnParamList>();

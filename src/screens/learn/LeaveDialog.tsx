@@ -6,7 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useStrings } from '../../context/LocalizationContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
 
 /** While `isEnabled`, asks before any navigation removes the screen, the back button included. */

@@ -3,31 +3,25 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useObservable } from '../../hooks/useObservable';
 import { VOWELS } from '../../language/olChiki';
-import { courseStrings, lessonStrings } from '../../localization/lessonStrings';
+import { lessonStrings } from '../../localization/lessonStrings';
 import { getCourse } from '../../services/lessons/course';
 import type { Lesson } from '../../services/lessons/courseSchema';
-import {
-  MAX_SCORE,
-  PASSING_SCORE,
-} from '../../services/lessons/progressService';
+import { PASSING_SCORE } from '../../services/lessons/progressService';
 import { getScore, type Session } from '../../services/lessons/session';
-import { AudioTile } from './AudioTile';
-import { Glyph } from './Glyph';
+import { PracticeCard } from './PracticeCard';
 import { ResultEmblem, type Outcome } from './ResultEmblem';
+import { ScoreCard } from './ScoreCard';
 import { StepFooter } from './StepFooter';
 import { UnsavedNotice } from './UnsavedNotice';
+import { useChime } from './useAutoPlay';
 import { useGuardedPress } from './useGuardedPress';
-import { useAutoPlay, useProgressService } from './useLessonServices';
+import { useProgressService } from './useLessonServices';
 
-/** The score that earns each star. */
-const STAR_SCORES = [PASSING_SCORE, 80, MAX_SCORE];
 const MAX_RING_SYMBOL_COUNT = 6;
 
 interface LessonResultProps {
@@ -36,61 +30,6 @@ interface LessonResultProps {
   onRetry: () => void;
   onOpenLesson: (lessonId: string) => void;
   onStartWriting: () => void;
-}
-
-function ScoreCard({
-  score,
-  bestScore,
-}: {
-  score: number;
-  bestScore: number;
-}): ReactElement {
-  const { tw } = useTheme();
-  const strings = useStrings(lessonStrings);
-  const courseTexts = useStrings(courseStrings);
-  return (
-    <Card
-      style={tw`self-stretch flex-row flex-wrap items-center justify-between gap-2 px-4 py-3`}
-    >
-      <View>
-        <AppText variant="heading" size={24}>
-          {strings.score(score)}
-        </AppText>
-        <AppText variant="secondary">
-          {courseTexts.bestScore(bestScore)}
-        </AppText>
-      </View>
-      <View style={tw`flex-row gap-1`}>
-        {STAR_SCORES.map(starScore => (
-          <Icon
-            key={starScore}
-            name={score >= starScore ? 'star' : 'star-outline'}
-            size={32}
-            color={score >= starScore ? 'primary' : 'controlTrack'}
-          />
-        ))}
-      </View>
-    </Card>
-  );
-}
-
-function PracticeCard({ texts }: { texts: string[] }): ReactElement {
-  const { tw } = useTheme();
-  const strings = useStrings(lessonStrings);
-  return (
-    <Card style={tw`self-stretch gap-2 p-4`}>
-      <AppText role="heading" isBold>
-        {strings.toPractise}
-      </AppText>
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        {texts.map(text => (
-          <AudioTile key={text} text={text} style={tw`flex-row gap-2 px-3`}>
-            <Glyph text={text} size={28} />
-          </AudioTile>
-        ))}
-      </View>
-    </Card>
-  );
 }
 
 export function LessonResult({
@@ -121,7 +60,7 @@ export function LessonResult({
     courseCompleted: strings.courseCompletedMessage,
   }[outcome];
   const ringSymbols = lesson.letters.length > 0 ? lesson.letters : [...VOWELS];
-  useAutoPlay('', isPassed);
+  useChime(isPassed);
 
   return (
     <>

@@ -4,8 +4,8 @@ import { View, type ViewProps } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { courseStrings } from '../../localization/lessonStrings';
 import type { Lesson } from '../../services/lessons/courseSchema';
 import type { LessonProgress } from '../../services/lessons/progressService';
@@ -52,12 +52,12 @@ export function LessonRow({
   const title = useUiLanguage() === 'sat' ? lesson.santaliTitle : lesson.title;
   const { status, bestScore, attempts } = progress;
   const isAvailable = status === 'available';
-  const number = strings.lessonNumber(lesson.order);
+  const numberText = strings.lessonNumber(lesson.order);
   const statusText = strings.statuses[status];
   const scoreTexts = attempts > 0 ? [strings.bestScore(bestScore)] : [];
   return (
     <Touchable
-      aria-label={[number, title, statusText, ...scoreTexts].join(', ')}
+      aria-label={[numberText, title, statusText, ...scoreTexts].join(', ')}
       onPress={onPress}
       onLayout={onLayout}
       style={[
@@ -82,7 +82,7 @@ export function LessonRow({
         >
           {title}
         </AppText>
-        <AppText variant="secondary">{`${number} · ${
+        <AppText variant="secondary">{`${numberText} · ${
           scoreTexts[0] ?? statusText
         }`}</AppText>
       </View>

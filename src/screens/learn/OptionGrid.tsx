@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useUiLanguage } from '../../context/UiLanguageContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { getWord } from '../../services/lessons/course';
+import { getPracticeWord } from '../../services/lessons/course';
 import type { Exercise } from '../../services/lessons/courseSchema';
 import { getOptionLabel } from '../../services/lessons/symbolLabels';
 import { CARD_SHADOW } from '../../styles/shadows';
@@ -52,7 +52,10 @@ function OptionContent({
   switch (variant) {
     case 'word':
       return (
-        <Glyph text={getWord(option).picture} size={isCompact ? 44 : 56} />
+        <Glyph
+          text={getPracticeWord(option).picture}
+          size={isCompact ? 44 : 56}
+        />
       );
     case 'picture':
       return <Glyph text={option} size={28} maxSize={30} color={color} />;
@@ -84,7 +87,7 @@ export function OptionGrid({
 }: OptionGridProps): ReactElement {
   const { tw } = useTheme();
   const language = useUiLanguage();
-  const height = useIsCompact() ? 'min-h-21' : 'min-h-32';
+  const heightClass = useIsCompact() ? 'min-h-21' : 'min-h-32';
   const guardPress = useGuardedPress();
   const { variant, options, answer } = exercise;
 
@@ -107,7 +110,7 @@ export function OptionGrid({
             disabled={chosenOption !== null}
             onPress={guardPress(() => onChoose(option))}
             style={[
-              tw`grow basis-2/5 ${height} items-center justify-center p-1 rounded-card border-2 border-${border} bg-${background}`,
+              tw`grow basis-2/5 ${heightClass} items-center justify-center p-1 rounded-card border-2 border-${border} bg-${background}`,
               CARD_SHADOW,
             ]}
           >

@@ -7,15 +7,15 @@ import {
 import { ScrollView, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { lessonStrings } from '../../localization/lessonStrings';
 import { getPromptText } from '../../services/lessons/clips';
 import type { QuestionStep } from '../../services/lessons/session';
 import { getLatinText } from '../../services/lessons/symbolLabels';
 import { QuestionPrompt } from './QuestionPrompt';
 import { StepTitle } from './StepTitle';
-import { useAutoPlay } from './useLessonServices';
+import { useAutoPlay } from './useAutoPlay';
 
 interface QuestionLayoutProps extends PropsWithChildren {
   step: QuestionStep;

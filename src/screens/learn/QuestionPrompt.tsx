@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useUiLanguage } from '../../context/UiLanguageContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { romanize } from '../../language/transliteration/romanize';
 import { getPromptText } from '../../services/lessons/clips';
-import { findWord, getSymbol } from '../../services/lessons/course';
+import { findPracticeWord, getSymbol } from '../../services/lessons/course';
 import type { Exercise } from '../../services/lessons/courseSchema';
-import { getName } from '../../services/lessons/symbolLabels';
+import { getSymbolName } from '../../services/lessons/symbolLabels';
 import { CountDots } from './CountDots';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
@@ -59,7 +59,7 @@ function PromptContent({ exercise }: PromptProps): ReactElement {
   const language = useUiLanguage();
   const isCompact = useIsCompact();
   const glyphSize = isCompact ? 48 : 64;
-  const word = findWord(prompt);
+  const word = findPracticeWord(prompt);
   const wordProps = {
     picture: word?.picture,
     caption: [romanize(prompt), word?.meaning].filter(Boolean).join(' · '),
@@ -78,7 +78,7 @@ function PromptContent({ exercise }: PromptProps): ReactElement {
       );
     case 'sound': {
       const { shapePicture, equivalents } = getSymbol(prompt);
-      const name = language === 'en' ? [getName(prompt, language)] : [];
+      const name = language === 'en' ? [getSymbolName(prompt, language)] : [];
       return (
         <CaptionedPicture
           picture={shapePicture}

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { lessonStrings } from '../../localization/lessonStrings';
 import type { Spelling } from '../../services/lessons/buildExercise';

@@ -2,25 +2,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { DIGITS } from '../../language/olChiki';
 import { romanize } from '../../language/transliteration/romanize';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getWord } from '../../services/lessons/course';
+import { getPracticeWord } from '../../services/lessons/course';
 import type { ScriptSymbol } from '../../services/lessons/courseSchema';
 import {
   getDisplayText,
   getLatinText,
-  getName,
+  getSymbolName,
 } from '../../services/lessons/symbolLabels';
 import { AudioTile } from './AudioTile';
 import { CardFrame } from './CardFrame';
 import { CountDots } from './CountDots';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
-import { useAutoPlay } from './useLessonServices';
+import { useAutoPlay } from './useAutoPlay';
 
 interface SymbolCardProps {
   symbol: ScriptSymbol;
@@ -35,7 +35,7 @@ function ExampleWord({
   symbolText: string;
 }): ReactElement {
   const { tw } = useTheme();
-  const word = getWord(text);
+  const word = getPracticeWord(text);
   return (
     <AudioTile text={text} style={tw`self-stretch flex-row gap-3 px-4 py-1`}>
       <Glyph text={word.picture} size={40} />
@@ -62,7 +62,7 @@ function SymbolName({ symbol }: { symbol: ScriptSymbol }): ReactElement {
         size={hasLongName ? 20 : 24}
         style={tw`text-center`}
       >
-        {[getName(text, 'sat'), getName(text, 'en')].join(
+        {[getSymbolName(text, 'sat'), getSymbolName(text, 'en')].join(
           hasLongName ? '\n' : ' · ',
         )}
       </AppText>

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { courseStrings } from '../../localization/lessonStrings';
 import { getCourse } from '../../services/lessons/course';
-import type { LearnScreenProps } from './learnRoutes';
+import type { LearnScreenProps } from './routes';
 import { SymbolCard } from './SymbolCard';
 
 /** One symbol of the alphabet chart, with arrows to its neighbours. */

@@ -3,17 +3,18 @@ import { Image, View, type GestureResponderEvent } from 'react-native';
 
 import { GLYPH_IMAGES } from '../../../assets/lessons/glyphs/images';
 import { Card } from '../../components/Card';
-import { useStrings, useUiLanguage } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings, useUiLanguage } from '../../context/UiLanguageContext';
+import type { Point } from '../../engine/drawing/frames';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getName } from '../../services/lessons/symbolLabels';
+import { clampValue } from '../../math/numbers';
+import { getSymbolName } from '../../services/lessons/symbolLabels';
 import {
   endStroke,
   extendStroke,
   startStroke,
   type Tracing,
 } from '../../services/lessons/tracing';
-import type { Point } from '../../services/lessons/tracingJudge';
 import { Ink } from './Ink';
 
 const MAX_CANVAS_SIZE_DP = 420;
@@ -32,7 +33,7 @@ export function TracingCanvas({
 }: TracingCanvasProps): ReactElement {
   const { tw, colors } = useTheme();
   const strings = useStrings(lessonStrings);
-  const name = getName(character, useUiLanguage());
+  const name = getSymbolName(character, useUiLanguage());
   const [size, setSize] = useState(0);
   const gesture = useRef({ touchId: '', originX: 0, originY: 0 });
   const inkColor =
@@ -43,7 +44,7 @@ export function TracingCanvas({
   function getPoint({ pageX, pageY }: { pageX: number; pageY: number }): Point {
     const { originX, originY } = gesture.current;
     const toFraction = (offset: number): number =>
-      Math.min(Math.max(offset / size, 0), 1);
+      clampValue(offset / size, 0, 1);
     return { x: toFraction(pageX - originX), y: toFraction(pageY - originY) };
   }
 

@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { lessonStrings } from '../../localization/lessonStrings';
@@ -14,8 +14,8 @@ import { EMPTY_TRACING } from '../../services/lessons/tracing';
 import { StepFooter } from './StepFooter';
 import { StepTitle } from './StepTitle';
 import { TracingCanvas } from './TracingCanvas';
+import { useAutoPlay } from './useAutoPlay';
 import { useGuardedPress } from './useGuardedPress';
-import { useAutoPlay } from './useLessonServices';
 
 const VERDICT_STYLES = {
   incomplete: {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { NoticeStrip } from '../../components/NoticeStrip';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useObservable } from '../../hooks/useObservable';
 import { commonStrings } from '../../localization/commonStrings';
 import { useProgressService } from './useLessonServices';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { romanize } from '../../language/transliteration/romanize';
 import { lessonStrings } from '../../localization/lessonStrings';
-import { getWord } from '../../services/lessons/course';
+import { getPracticeWord } from '../../services/lessons/course';
 import { CardFrame } from './CardFrame';
 import { Glyph } from './Glyph';
 import { ListenButton } from './ListenButton';
-import { useAutoPlay } from './useLessonServices';
+import { useAutoPlay } from './useAutoPlay';
 
 interface WordCardProps {
   text: string;
@@ -25,7 +25,7 @@ export function WordCard({
   const { tw } = useTheme();
   const strings = useStrings(lessonStrings);
   const isCompact = useIsCompact();
-  const word = getWord(text);
+  const word = getPracticeWord(text);
   const finalLetter = isFinalSoundShown ? text.slice(-1) : undefined;
   useAutoPlay(text);
 

@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useObservable } from '../../hooks/useObservable';
 import { notepadStrings } from '../../localization/notepadStrings';
 import type { DraftState } from '../../services/notes/noteDraft';

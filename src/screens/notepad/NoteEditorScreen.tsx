@@ -11,8 +11,8 @@ import { NoticeStrip } from '../../components/NoticeStrip';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SetupStrip } from '../../components/SetupStrip';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
@@ -46,7 +46,7 @@ export function NoteEditorScreen({
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isShortLandscape = useIsShortLandscape();
   const isKeyboardVisible = useIsSystemKeyboardVisible();
-  const isHeightScarce = useIsCompact() && isKeyboardVisible;
+  const isHeightLimited = useIsCompact() && isKeyboardVisible;
   // Above a landscape keyboard, a toolbar would leave the field one line.
   const isToolbarBeside = isShortLandscape && isKeyboardVisible;
 
@@ -100,7 +100,7 @@ export function NoteEditorScreen({
                 style={tw`mt-2`}
               />
             )}
-            {!isHeightScarce && <SetupStrip style={tw`mt-2`} />}
+            {!isHeightLimited && <SetupStrip style={tw`mt-2`} />}
           </ScrollView>
           <Card style={tw`flex-1`}>
             <AppTextInput

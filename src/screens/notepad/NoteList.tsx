@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { notepadStrings } from '../../localization/notepadStrings';
 import type { Note } from '../../services/notes/note';
 import { getSearchTerms, searchNotes } from '../../services/notes/noteSearch';

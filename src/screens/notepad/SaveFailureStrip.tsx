@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { NoticeStrip } from '../../components/NoticeStrip';
-import { useStrings } from '../../context/LocalizationContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useObservable } from '../../hooks/useObservable';
 import { notepadStrings } from '../../localization/notepadStrings';
 import { useNotesService } from './useNotesService';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Toast } from '../../components/Toast';
-import { useStrings } from '../../context/LocalizationContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useObservable } from '../../hooks/useObservable';
 import { notepadStrings } from '../../localization/notepadStrings';
 import type { Note } from '../../services/notes/note';

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 
-import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useToast } from '../../context/ToastContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { notepadStrings } from '../../localization/notepadStrings';
 
 /** Returns a function that opens the share sheet, and shows a toast if that fails. */

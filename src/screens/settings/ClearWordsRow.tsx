@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useToast } from '../../context/ToastContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useSettingsService } from '../../hooks/useSettings';
 import { settingsStrings } from '../../localization/settingsStrings';
-import { SettingRow } from './SettingRow';
+import { PreferenceRow } from './PreferenceRow';
 
 /** "Clear learned words", with its confirmation. */
 export function ClearWordsRow(): ReactElement {
@@ -28,7 +28,7 @@ export function ClearWordsRow(): ReactElement {
 
   return (
     <>
-      <SettingRow
+      <PreferenceRow
         icon="trash"
         label={strings.clearWords}
         onPress={() => setIsConfirming(true)}

@@ -7,12 +7,12 @@ import { Divider } from '../../components/Divider';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { aboutStrings } from '../../localization/aboutStrings';
 import { CREDIT_GROUPS, getCredits } from '../../services/settings/credits';
+import { PreferenceRow } from './PreferenceRow';
 import type { SettingsScreenProps } from './routes';
-import { SettingRow } from './SettingRow';
 
 export function CreditsScreen({
   navigation,
@@ -31,7 +31,7 @@ export function CreditsScreen({
               {getCredits(group).map((credit, index) => (
                 <Fragment key={credit.name}>
                   {index > 0 && <Divider />}
-                  <SettingRow
+                  <PreferenceRow
                     label={credit.name}
                     detail={`${credit.author} · ${credit.license}`}
                     onPress={() => navigation.navigate('License', { credit })}

@@ -7,11 +7,11 @@ import { Divider } from '../../components/Divider';
 import { KeyboardDock } from '../../components/keyboard/KeyboardDock';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useIsShortLandscape } from '../../hooks/useIsShortLandscape';
 import { settingsStrings } from '../../localization/settingsStrings';
-import { KeyboardPreview } from './KeyboardPreview';
+import { LayoutPreview } from './LayoutPreview';
 import type { SettingsScreenProps } from './routes';
 import {
   SettingSegments,
@@ -47,7 +47,7 @@ export function KeyboardLayoutScreen({
     useIsShortLandscape() || height >= MIN_FIXED_PREVIEW_WINDOW_HEIGHT_DP;
   return (
     <Screen>
-      <KeyboardDock keyboard={isPreviewFixed && <KeyboardPreview />}>
+      <KeyboardDock keyboard={isPreviewFixed && <LayoutPreview />}>
         <ScreenHeader title={strings.layout} onBack={navigation.goBack} />
         <ScrollView persistentScrollbar>
           <Card style={tw`mx-4 mb-3`}>
@@ -75,7 +75,7 @@ export function KeyboardLayoutScreen({
               />
             </View>
           </Card>
-          {!isPreviewFixed && <KeyboardPreview />}
+          {!isPreviewFixed && <LayoutPreview />}
         </ScrollView>
       </KeyboardDock>
     </Screen>

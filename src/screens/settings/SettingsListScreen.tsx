@@ -9,16 +9,16 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SetupStrip } from '../../components/SetupStrip';
-import { useStrings } from '../../context/LocalizationContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { useSettings } from '../../hooks/useSettings';
 import { aboutStrings } from '../../localization/aboutStrings';
 import { commonStrings } from '../../localization/commonStrings';
 import { settingsStrings } from '../../localization/settingsStrings';
 import { ClearWordsRow } from './ClearWordsRow';
+import { PreferenceRow } from './PreferenceRow';
 import type { SettingsScreenProps } from './routes';
-import { SettingRow } from './SettingRow';
 import { SettingSegments } from './SettingSegments';
 import { SwitchRow } from './SwitchRow';
 import { VoiceLanguageRow } from './VoiceLanguageRow';
@@ -55,7 +55,7 @@ export function SettingsListScreen({
 
         <SectionTitle title={strings.keyboard} />
         <Card>
-          <SettingRow
+          <PreferenceRow
             icon="keypad"
             label={strings.layout}
             detail={`${strings.arrangements[olChikiArrangement]} · ${strings.heights[keyboardHeight]}`}
@@ -104,7 +104,7 @@ export function SettingsListScreen({
         </Card>
 
         <Card style={tw`mt-6`}>
-          <SettingRow
+          <PreferenceRow
             icon="information-circle"
             label={aboutAndPrivacy}
             onPress={() => navigation.navigate('About')}

@@ -2,7 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { useStackOptions } from '../../navigation/useStackOptions';
-import { AboutScreen } from './AboutScreen';
+import { AboutAndPrivacyScreen } from './AboutAndPrivacyScreen';
 import { CreditsScreen } from './CreditsScreen';
 import { KeyboardLayoutScreen } from './KeyboardLayoutScreen';
 import { LicenseScreen } from './LicenseScreen';
@@ -16,7 +16,7 @@ export function SettingsTab(): ReactElement {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SettingsList" component={SettingsListScreen} />
       <Stack.Screen name="KeyboardLayout" component={KeyboardLayoutScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="About" component={AboutAndPrivacyScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="License" component={LicenseScreen} />
     </Stack.Navigator>

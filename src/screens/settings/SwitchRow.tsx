@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SettingName, Settings } from '../../engine/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
-import { SettingRow, type SettingRowProps } from './SettingRow';
+import { PreferenceRow, type PreferenceRowProps } from './PreferenceRow';
 import { SwitchIndicator } from './SwitchIndicator';
 
 type BooleanSettingName = {
@@ -11,7 +11,7 @@ type BooleanSettingName = {
 }[SettingName];
 
 interface SwitchRowProps
-  extends Pick<SettingRowProps, 'label' | 'icon' | 'detail'> {
+  extends Pick<PreferenceRowProps, 'label' | 'icon' | 'detail'> {
   settingName: BooleanSettingName;
 }
 
@@ -22,7 +22,7 @@ export function SwitchRow({
   const isOn = useSettings()[settingName];
   const updateSettings = useUpdateSettings();
   return (
-    <SettingRow
+    <PreferenceRow
       {...rowProps}
       role="switch"
       aria-checked={isOn}

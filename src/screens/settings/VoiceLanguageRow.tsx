@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { SETTING_OPTIONS, type VoiceLanguage } from '../../engine/settings';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { commonStrings } from '../../localization/commonStrings';
 import { settingsStrings } from '../../localization/settingsStrings';
 import { voiceStrings } from '../../localization/voiceStrings';
-import { SettingRow } from './SettingRow';
+import { PreferenceRow } from './PreferenceRow';
 
 /** The default voice language, and the dialog that chooses it. */
 export function VoiceLanguageRow(): ReactElement {
@@ -33,7 +33,7 @@ export function VoiceLanguageRow(): ReactElement {
 
   return (
     <>
-      <SettingRow
+      <PreferenceRow
         icon="mic"
         label={strings.languageLabel}
         detail={languageNames[voiceLanguage]}
@@ -50,7 +50,7 @@ export function VoiceLanguageRow(): ReactElement {
           style={tw`-mx-4`}
         >
           {SETTING_OPTIONS.voiceLanguage.map(language => (
-            <SettingRow
+            <PreferenceRow
               key={language}
               role="radio"
               aria-checked={language === voiceLanguage}

@@ -23,9 +23,13 @@ const ENGLISH_PREFERENCE = 8;
 const INFLECTION_DIVISOR = 4;
 /** The less likely language loses its second place when it is this much rarer. */
 const NEGLIGIBLE_RATIO = 20;
-/** For each result of `getRomanDistance`, how much less likely the query means that word. */
-const DISTANCE_DIVISORS = [1e-6, 1, 4, 20];
-const LOOSE_DISTANCE = 3;
+/** For each way that a query can match a romanized word, how much less likely it means that word. */
+const ROMAN_MATCH_DIVISORS = {
+  exactWithDiacritics: 1e-6,
+  exact: 1,
+  ignoringDiacritics: 4,
+  keyOnly: 20,
+};
 /** Words and the punctuation that senses have. Any other character matches nothing. */
 const SENSE_TEXT = /^[a-z0-9¼-¾⅛-⅞ ,.:;()/&"“”]+$/;
 /** The roman key is loose, so only a common word is accepted as a stem. Per million words. */
@@ -48,14 +52,18 @@ function findEnglishRecord(index: string, key: string): IndexRecord | null {
   return null;
 }
 
-/** 0: equal, with diacritics. 1: equal, with none. 2: equal but for diacritics. 3: only the keys are equal. */
-function getRomanDistance(entry: DictionaryEntry, text: string): number {
+function getRomanMatchKind(
+  entry: DictionaryEntry,
+  text: string,
+): keyof typeof ROMAN_MATCH_DIVISORS {
   const plainText = removeDiacritics(text);
   const typedText = text.toLowerCase().normalize('NFC').replace(/['ʼ]/g, '’');
   if (entry.romanized === typedText) {
-    return typedText === plainText ? 1 : 0;
+    return typedText === plainText ? 'exact' : 'exactWithDiacritics';
   }
-  return removeDiacritics(entry.romanized) === plainText ? 2 : LOOSE_DISTANCE;
+  return removeDiacritics(entry.romanized) === plainText
+    ? 'ignoringDiacritics'
+    : 'keyOnly';
 }
 
 /** The frequency of the result is 0 if its first entry has other letters than `text`. */
@@ -70,15 +78,14 @@ function findRomanRecord(
   const matches = record.entryOffsets
     .map(offset => {
       const entry = readEntry(data.entries, offset);
-      const distance = getRomanDistance(entry, text);
-      const likelihood = (1 + entry.frequency) / DISTANCE_DIVISORS[distance];
-      return { offset, distance, likelihood };
+      const kind = getRomanMatchKind(entry, text);
+      const likelihood = (1 + entry.frequency) / ROMAN_MATCH_DIVISORS[kind];
+      return { offset, kind, likelihood };
     })
     .sort((a, b) => b.likelihood - a.likelihood || a.offset - b.offset);
   return {
     key: record.key,
-    frequency:
-      matches[0].distance === LOOSE_DISTANCE ? 0 : matches[0].likelihood,
+    frequency: matches[0].kind === 'keyOnly' ? 0 : matches[0].likelihood,
     entryOffsets: matches.map(match => match.offset),
   };
 }

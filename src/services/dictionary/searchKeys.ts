@@ -1,18 +1,13 @@
 /** The keys of the indexes. The build and the search both use them. */
 import { createSearchKey } from '../../language/spelling';
+import {
+  applyReplacements,
+  type Replacement,
+} from '../../language/transliteration/replacements';
 import { foldEnglishSpelling } from './englishForms';
 
-type FoldingRule = [RegExp, string];
-
-function applyRules(text: string, rules: FoldingRule[]): string {
-  return rules.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    text,
-  );
-}
-
 /** Removes what writers of Ol Chiki disagree on, besides marks. Applied in order. */
-const VARIANT_FOLDING_RULES: FoldingRule[] = [
+const VARIANT_FOLDING_RULES: Replacement[] = [
   [/ /g, ''],
   [/ᱳ/g, 'ᱚ'],
   [/ᱶ/g, 'ᱣ'],
@@ -29,7 +24,7 @@ const VARIANT_FOLDING_RULES: FoldingRule[] = [
 
 /** A key that the variant spellings of an Ol Chiki word share. Different words may too. */
 export function getVariantKey(text: string): string {
-  return applyRules(createSearchKey(text), VARIANT_FOLDING_RULES);
+  return applyReplacements(createSearchKey(text), VARIANT_FOLDING_RULES);
 }
 
 /** Lowercases `text` and removes its diacritics and apostrophes. */
@@ -53,7 +48,7 @@ export function getEnglishWords(text: string): string[] {
 }
 
 /** Removes what people write inconsistently in romanized Santali. Applied in order. */
-const ROMAN_FOLDING_RULES: FoldingRule[] = [
+const ROMAN_FOLDING_RULES: Replacement[] = [
   [/ /g, ''],
   [/ɔ/g, 'o'],
   [/ə/g, 'a'],
@@ -81,7 +76,7 @@ const ROMAN_FOLDING_RULES: FoldingRule[] = [
 
 /** The key of a romanized headword or query: dak’, dak, daak and dag share one. */
 export function getRomanKey(text: string): string {
-  return applyRules(removeDiacritics(text), ROMAN_FOLDING_RULES);
+  return applyReplacements(removeDiacritics(text), ROMAN_FOLDING_RULES);
 }
 
 /** Returns the keys that a word starting with `text` may start with: "bab" continues as bap’ or baba. */

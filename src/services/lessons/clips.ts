@@ -1,5 +1,5 @@
 import { CHARACTER_NAMES } from '../../language/characterNames';
-import { findSymbol, findWord, getCourse } from './course';
+import { findSymbol, findPracticeWord, getCourse } from './course';
 import type { Exercise, PracticeWord, ScriptSymbol } from './courseSchema';
 
 export interface Clip {
@@ -31,7 +31,7 @@ function getSymbolClips(symbol: ScriptSymbol): Clip[] {
 
 /** Returns the clips of a word, a symbol, or a sequence of symbols such as ᱑᱒᱓. */
 export function getClips(text: string): Clip[] {
-  const word = findWord(text);
+  const word = findPracticeWord(text);
   if (word) {
     return [getWordClip(word)];
   }
@@ -43,14 +43,14 @@ export function getClips(text: string): Clip[] {
 }
 
 /** Returns the word or symbol that `exercise` is about. */
-export function getSubject(exercise: Exercise): string {
+export function getExerciseSubject(exercise: Exercise): string {
   return exercise.variant === 'count' ? exercise.answer : exercise.prompt;
 }
 
 /** Returns what to play before the answer: nothing in a reading exercise, which it would solve. */
 export function getPromptText(exercise: Exercise): string {
   const isReading = exercise.variant === 'word' || exercise.variant === 'digit';
-  return isReading ? '' : getSubject(exercise);
+  return isReading ? '' : getExerciseSubject(exercise);
 }
 
 /** Returns every clip that the course can play. */

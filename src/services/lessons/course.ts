@@ -21,7 +21,7 @@ export function findSymbol(text: string): ScriptSymbol | undefined {
   return getCourse().symbols.find(symbol => symbol.text === text);
 }
 
-export function findWord(text: string): PracticeWord | undefined {
+export function findPracticeWord(text: string): PracticeWord | undefined {
   return getCourse().words.find(word => word.text === text);
 }
 
@@ -36,8 +36,8 @@ export function getSymbol(text: string): ScriptSymbol {
   return requireEntry(findSymbol(text), text);
 }
 
-export function getWord(text: string): PracticeWord {
-  return requireEntry(findWord(text), text);
+export function getPracticeWord(text: string): PracticeWord {
+  return requireEntry(findPracticeWord(text), text);
 }
 
 export function getLesson(lessonId: string): Lesson {

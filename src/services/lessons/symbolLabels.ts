@@ -2,7 +2,7 @@ import { getMarkBaseLetter } from '../../engine/layout/layouts';
 import type { UiLanguage } from '../../engine/settings';
 import { CHARACTER_NAMES } from '../../language/characterNames';
 import { romanize } from '../../language/transliteration/romanize';
-import { findSymbol, getWord } from './course';
+import { findSymbol, getPracticeWord } from './course';
 import type { Exercise } from './courseSchema';
 
 /** A bare mark looks like punctuation, so it is shown after a letter that takes it. */
@@ -17,7 +17,7 @@ export function getLatinText(text: string): string {
 }
 
 /** Returns the name of a symbol. Other text is its own name. */
-export function getName(text: string, language: UiLanguage): string {
+export function getSymbolName(text: string, language: UiLanguage): string {
   const name = CHARACTER_NAMES[text];
   if (language === 'en') {
     return name?.latin ?? romanize(text);
@@ -32,6 +32,6 @@ export function getOptionLabel(
   language: UiLanguage,
 ): string {
   return exercise.variant === 'word'
-    ? getWord(option).meaning
-    : getName(option, language);
+    ? getPracticeWord(option).meaning
+    : getSymbolName(option, language);
 }

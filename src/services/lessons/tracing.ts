@@ -1,7 +1,8 @@
+import type { Point } from '../../engine/drawing/frames';
+import { sumValues } from '../../math/numbers';
 import {
   getDistance,
   judgeTracing,
-  type Point,
   type Stroke,
   type TracingVerdict,
 } from './tracingJudge';
@@ -18,11 +19,8 @@ export interface Tracing {
 
 export const EMPTY_TRACING: Tracing = { strokes: [], verdict: 'incomplete' };
 
-function isFull(tracing: Tracing): boolean {
-  const pointCount = tracing.strokes.reduce(
-    (sum, stroke) => sum + stroke.length,
-    0,
-  );
+function hasMaxPointCount(tracing: Tracing): boolean {
+  const pointCount = sumValues(tracing.strokes.map(stroke => stroke.length));
   return pointCount >= MAX_POINT_COUNT;
 }
 
@@ -37,7 +35,7 @@ export function extendStroke(tracing: Tracing, point: Point): Tracing {
   // Clear can be pressed with a second finger during a stroke.
   if (
     !stroke ||
-    isFull(tracing) ||
+    hasMaxPointCount(tracing) ||
     getDistance(stroke[stroke.length - 1], point) < MIN_POINT_SPACING
   ) {
     return tracing;
@@ -50,6 +48,7 @@ export function extendStroke(tracing: Tracing, point: Point): Tracing {
 
 export function endStroke(tracing: Tracing, character: string): Tracing {
   const verdict = judgeTracing(character, tracing.strokes);
-  const isOutOfInk = verdict === 'incomplete' && isFull(tracing);
-  return { ...tracing, verdict: isOutOfInk ? 'offGlyph' : verdict };
+  const isPointLimitReached =
+    verdict === 'incomplete' && hasMaxPointCount(tracing);
+  return { ...tracing, verdict: isPointLimitReached ? 'offGlyph' : verdict };
 }

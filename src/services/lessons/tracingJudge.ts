@@ -1,10 +1,6 @@
 import encodedMasks from '../../../assets/lessons/glyphs/masks.json';
+import type { Point } from '../../engine/drawing/frames';
 import { decodeMask, MASK_SIZE, type GlyphMask } from './glyphMask';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Coordinates run from 0 to 1 across the square canvas. */
 export type Stroke = Point[];

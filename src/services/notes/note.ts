@@ -28,12 +28,15 @@ export function isBlankText(text: string): boolean {
   return findVisibleOffset(text) < 0;
 }
 
+function compareLatestEditFirst(first: Note, second: Note): number {
+  if (first.updatedAt === second.updatedAt) {
+    return 0;
+  }
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
 export function sortByLastEdit(notes: Iterable<Note>): Note[] {
-  return Array.from(notes).sort(
-    (first, second) =>
-      Number(first.updatedAt < second.updatedAt) -
-      Number(first.updatedAt > second.updatedAt),
-  );
+  return Array.from(notes).sort(compareLatestEditFirst);
 }
 
 /** Caches the result of `compute` for each note. An edit creates a new `Note` object. */

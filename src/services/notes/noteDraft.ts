@@ -22,7 +22,7 @@ export interface DraftState extends TextCounts {
 }
 
 /** The text of an open editor. Each change goes on to the notes service. */
-export interface NoteDraft {
+interface NoteDraft {
   state: Observable<DraftState>;
   /** Records the field's selection, in UTF-16 offsets: the next input replaces it. */
   setSelection(start: number, end: number): void;

@@ -1,6 +1,6 @@
 import { createNoteId, memoizeByNote, type Note } from './note';
 
-export interface NoteList {
+interface NoteList {
   notes: Note[];
   /** Entries without a text body. They are written back unchanged. */
   unreadableEntries: unknown[];

@@ -10,9 +10,9 @@ const DAMAGED_NOTES_KEY_PREFIX = 'damagedNotes.';
 const EMPTY_LIST_JSON = '[]';
 
 /** `incomplete`: the notes are stored, but the second copy or an erasure is still due. */
-export type WriteResult = 'written' | 'incomplete' | 'failed';
+type WriteResult = 'written' | 'incomplete' | 'failed';
 
-export interface NoteRepository {
+interface NoteRepository {
   loadedNotes: Note[];
   /** True if the main list was damaged, or lacked something that the backup held. */
   wasRecovered: boolean;

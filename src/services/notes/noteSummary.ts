@@ -8,9 +8,8 @@ const MAX_LINE_CHARACTER_COUNT = 100;
 const LINE_SOURCE_LENGTH = MAX_LINE_CHARACTER_COUNT * 16;
 /** A match within this many characters of a line's start is visible on a narrow screen. */
 const VISIBLE_MATCH_OFFSET = 12;
-const NOTE_SEPARATOR = '\n\n———\n\n';
 
-export interface NoteSummary {
+interface NoteSummary {
   /** The first line that is not blank. */
   title: string;
   /** The text after the title, or from the first search match. Empty if there is none. */
@@ -40,9 +39,4 @@ export function summarizeNote(
 function shortenToLine(text: string): string {
   const line = text.trim().slice(0, LINE_SOURCE_LENGTH).replace(/\s+/g, ' ');
   return truncateText(line, MAX_LINE_CHARACTER_COUNT);
-}
-
-/** Returns the text that "Share all notes" sends. */
-export function joinNotes(notes: readonly Note[]): string {
-  return notes.map(note => note.body).join(NOTE_SEPARATOR);
 }

@@ -13,7 +13,7 @@ import { createObservable, type Observable } from '../observable';
 import { writeVersionedJson } from '../versionedStore';
 
 /** Both methods throw if the store rejects a write. */
-export interface SettingsService {
+interface SettingsService {
   settings: Observable<Settings>;
   updateSettings(changes: Partial<Settings>): void;
   clearLearnedWords(): void;

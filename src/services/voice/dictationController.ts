@@ -20,7 +20,7 @@ export interface DictationState extends VoiceState {
   result: { text: string; isWritten: boolean } | null;
 }
 
-export interface DictationController {
+interface DictationController {
   state: Observable<DictationState>;
   start(language: VoiceLanguage): void;
   performAction(name: VoiceActionName): void;

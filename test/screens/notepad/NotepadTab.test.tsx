@@ -16,7 +16,7 @@ function deleteWithScreenReader(name) {
   });
 }
 
-function search(query) {
+function searchNotes(query) {
   fireEvent.changeText(screen.getByLabelText('Search notes'), query);
 }
 
@@ -34,14 +34,14 @@ it('updates the dates when the app returns on a later day', async () => {
 
 it('lists only the notes that match the search', async () => {
   await openNotepad();
-  search('ᱠᱟᱹᱢᱤ');
+  searchNotes('ᱠᱟᱹᱢᱤ');
   expect(queryRow(/^Class 3/)).toBeOnTheScreen();
   expect(queryRow(/^ᱦᱟᱴ/)).toBeNull();
 });
 
 it('leads from a search with no match back to all notes', async () => {
   await openNotepad();
-  search('zebra');
+  searchNotes('zebra');
   expect(screen.getByText('No notes found')).toBeOnTheScreen();
   await pressButton('Show all notes');
   expect(queryRow(/^ᱦᱟᱴ/)).toBeOnTheScreen();
@@ -65,7 +65,7 @@ it('removes Undo after 5 s', async () => {
 
 it('shares all notes as one text, also during a search', async () => {
   const device = await openNotepad();
-  search('Class');
+  searchNotes('Class');
   await pressButton('Share all notes');
   expect(device.sharedTexts[0].split('\n\n———\n\n')).toEqual(
     createSampleNotes().map(note => note.body),

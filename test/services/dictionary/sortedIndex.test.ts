@@ -16,7 +16,7 @@ const key = fc.string({
   maxLength: 6,
 });
 const keys = fc.uniqueArray(key, { maxLength: 400, size: 'max' });
-const OPTIONS = { seed: 7, numRuns: 100 };
+const PROPERTY_TEST_OPTIONS = { seed: 7, numRuns: 100 };
 
 function createRecords(recordKeys) {
   return recordKeys.map((text, index) => ({
@@ -35,7 +35,7 @@ test('findRecord agrees with a linear search', () => {
         records.find(record => record.key === query) ?? null,
       );
     }),
-    OPTIONS,
+    PROPERTY_TEST_OPTIONS,
   );
 });
 
@@ -56,6 +56,6 @@ test('findCompletions agrees with a linear search, for precomputed prefixes too'
         findCompletions(formatPrefixIndex(records), prefix)?.entryOffsets ?? [],
       ).toEqual(expectedOffsets);
     }),
-    OPTIONS,
+    PROPERTY_TEST_OPTIONS,
   );
 });

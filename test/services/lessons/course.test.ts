@@ -6,7 +6,7 @@ import { DIGITS, LETTERS, MARKS } from '../../../src/language/olChiki';
 import { getTaughtCharacters } from '../../../src/services/lessons/buildExercise';
 import {
   getClips,
-  getSubject,
+  getExerciseSubject,
   listClips,
 } from '../../../src/services/lessons/clips';
 import { getCourse, getSymbol } from '../../../src/services/lessons/course';
@@ -54,7 +54,7 @@ test('every letter, mark and digit is introduced and then asked about', () => {
     lesson.introductions.map(({ text }) => text),
   );
   const askedTexts = exercises.flatMap(exercise => [
-    getSubject(exercise),
+    getExerciseSubject(exercise),
     exercise.answer,
   ]);
   const characters = [...LETTERS, ...MARKS, ...DIGITS];
@@ -157,7 +157,9 @@ test('only the first 19 letters claim a shape meaning', () => {
 
 test('every exercise has something to play', () => {
   expect(
-    exercises.filter(exercise => getClips(getSubject(exercise)).length === 0),
+    exercises.filter(
+      exercise => getClips(getExerciseSubject(exercise)).length === 0,
+    ),
   ).toEqual([]);
 });
 

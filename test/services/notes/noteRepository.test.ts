@@ -9,10 +9,13 @@ import {
   startNotes,
 } from './notesFixture';
 
-const FIRST = createNote('a', 'first', '2026-01-03T00:00:00.000Z');
-const SECOND = createNote('b', 'second', '2026-01-02T00:00:00.000Z');
-const THIRD = createNote('c', 'third', '2026-01-01T00:00:00.000Z');
-const LIST_JSON = serializeNoteList([FIRST, SECOND, THIRD], []);
+const NEWEST_NOTE = createNote('a', 'first', '2026-01-03T00:00:00.000Z');
+const MIDDLE_NOTE = createNote('b', 'second', '2026-01-02T00:00:00.000Z');
+const OLDEST_NOTE = createNote('c', 'third', '2026-01-01T00:00:00.000Z');
+const LIST_JSON = serializeNoteList(
+  [NEWEST_NOTE, MIDDLE_NOTE, OLDEST_NOTE],
+  [],
+);
 const ALL_BODIES = ['first', 'second', 'third'];
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-02-01T00:00:00Z') }));
@@ -24,7 +27,7 @@ describe('a damaged list', () => {
     ['empty', ''],
     ['not a list', '{"notes":1}'],
     ['missing', null],
-    ['an earlier version', serializeNoteList([THIRD], [])],
+    ['an earlier version', serializeNoteList([OLDEST_NOTE], [])],
   ])('falls back to the backup, with a notice, if it is %s', (_, mainJson) => {
     const { service } = startNotes(mainJson, LIST_JSON);
     expect(getBodies(service)).toEqual(ALL_BODIES);
@@ -183,26 +186,26 @@ describe('an invalid note', () => {
 
   it('does not hide the others', () => {
     const { service } = startNotes(
-      JSON.stringify([FIRST, ...INVALID_ENTRIES, SECOND]),
+      JSON.stringify([NEWEST_NOTE, ...INVALID_ENTRIES, MIDDLE_NOTE]),
     );
     expect(getBodies(service)).toEqual(['first', 'second']);
   });
 
   it('is written back unchanged', () => {
     const { notes, service } = startNotes(
-      JSON.stringify([FIRST, ...INVALID_ENTRIES]),
+      JSON.stringify([NEWEST_NOTE, ...INVALID_ENTRIES]),
     );
     service.deleteNote('a');
     expect(JSON.parse(notes.getString('notes'))).toEqual(INVALID_ENTRIES);
   });
 
   it.each([
-    ['no id', { ...SECOND, id: undefined }],
-    ['a repeated id', { ...SECOND, id: 'a' }],
-    ['an invalid time', { ...SECOND, updatedAt: 'yesterday' }],
+    ['no id', { ...MIDDLE_NOTE, id: undefined }],
+    ['a repeated id', { ...MIDDLE_NOTE, id: 'a' }],
+    ['an invalid time', { ...MIDDLE_NOTE, updatedAt: 'yesterday' }],
   ])('still shows its text if it has %s', (_, entry) => {
     expect(
-      getBodies(startNotes(JSON.stringify([FIRST, entry])).service),
+      getBodies(startNotes(JSON.stringify([NEWEST_NOTE, entry])).service),
     ).toEqual(['first', 'second']);
   });
 
@@ -217,7 +220,7 @@ describe('an invalid note', () => {
 
 it('keeps the fields that a later release added to a note', () => {
   const { notes, service } = startNotes(
-    JSON.stringify([{ ...FIRST, isPinned: true }]),
+    JSON.stringify([{ ...NEWEST_NOTE, isPinned: true }]),
   );
   service.setBody('a', 'edited');
   service.saveChanges();
@@ -237,9 +240,9 @@ it('loses no undeleted note if the app is killed between any two store operation
       const bodiesAtEachKill = [];
       for (const store of [notes, notesBackup]) {
         for (const method of ['setString', 'erase']) {
-          const operate = store[method];
+          const originalMethod = store[method];
           store[method] = (...parameters) => {
-            operate(...parameters);
+            originalMethod(...parameters);
             bodiesAtEachKill.push(getBodiesAfterRestart(device));
           };
         }

@@ -7,7 +7,7 @@ import {
   truncateText,
 } from '../../../src/services/notes/textCounts';
 
-const PIECES = [
+const TEXT_FRAGMENTS = [
   'ᱚ',
   'ᱠᱟᱹᱢᱤ',
   'ᱼ',
@@ -27,8 +27,8 @@ const PIECES = [
   '👨‍👩‍👧',
   '1️⃣',
 ];
-const pieces = maxLength =>
-  fc.array(fc.constantFrom(...PIECES), { maxLength, size: 'max' });
+const generateFragments = maxLength =>
+  fc.array(fc.constantFrom(...TEXT_FRAGMENTS), { maxLength, size: 'max' });
 
 describe('countText', () => {
   it.each([
@@ -65,7 +65,7 @@ describe('countText', () => {
   it('counts characters as Intl.Segmenter does', () => {
     const segmenter = new Intl.Segmenter();
     fc.assert(
-      fc.property(pieces(40), parts => {
+      fc.property(generateFragments(40), parts => {
         const text = parts.join('');
         expect(countText(text).characterCount).toBe(
           [...segmenter.segment(text)].length,
@@ -79,10 +79,10 @@ describe('countText', () => {
 it('recountText equals a whole count after any edit', () => {
   fc.assert(
     fc.property(
-      pieces(80),
-      pieces(3),
-      pieces(3),
-      pieces(80),
+      generateFragments(80),
+      generateFragments(3),
+      generateFragments(3),
+      generateFragments(80),
       (before, removed, inserted, after) => {
         const oldText = [...before, ...removed, ...after].join('');
         const newText = [...before, ...inserted, ...after].join('');

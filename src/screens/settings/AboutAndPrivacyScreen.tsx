@@ -9,12 +9,12 @@ import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { aboutStrings } from '../../localization/aboutStrings';
 import { commonStrings } from '../../localization/commonStrings';
+import { PreferenceRow } from './PreferenceRow';
 import type { SettingsScreenProps } from './routes';
-import { SettingRow } from './SettingRow';
 
 interface PrivacyPointProps {
   icon: IconName;
@@ -35,7 +35,7 @@ function PrivacyPoint({ icon, title, text }: PrivacyPointProps): ReactElement {
   );
 }
 
-export function AboutScreen({
+export function AboutAndPrivacyScreen({
   navigation,
 }: SettingsScreenProps<'About'>): ReactElement {
   const { tw } = useTheme();
@@ -83,7 +83,7 @@ export function AboutScreen({
         </Card>
 
         <Card style={tw`mt-6`}>
-          <SettingRow
+          <PreferenceRow
             icon="heart"
             label={strings.credits}
             onPress={() => navigation.navigate('Credits')}

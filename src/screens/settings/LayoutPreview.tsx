@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { KeyboardView } from '../../components/keyboard/KeyboardView';
-import { useStrings } from '../../context/LocalizationContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useStrings } from '../../context/UiLanguageContext';
 import { settingsStrings } from '../../localization/settingsStrings';
 
 /** The real keyboard, under a line that shows what it types. */
-export function KeyboardPreview(): ReactElement {
+export function LayoutPreview(): ReactElement {
   const { tw } = useTheme();
   const strings = useStrings(settingsStrings);
   const [text, setText] = useState('');

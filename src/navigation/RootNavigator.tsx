@@ -35,7 +35,7 @@ function TabsScreen(): ReactElement {
   );
 }
 
-export function AppNavigator(): ReactElement {
+export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const stackOptions = useStackOptions();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

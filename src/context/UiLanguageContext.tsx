@@ -9,21 +9,21 @@ import type { UiLanguage } from '../engine/settings';
 import { useSettings } from '../hooks/useSettings';
 import type { StringTables } from '../localization/stringTables';
 
-const LocalizationContext = createContext<UiLanguage>('en');
+const UiLanguageContext = createContext<UiLanguage>('en');
 
-export function LocalizationProvider({
+export function UiLanguageProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const { uiLanguage } = useSettings();
   return (
-    <LocalizationContext.Provider value={uiLanguage}>
+    <UiLanguageContext.Provider value={uiLanguage}>
       {children}
-    </LocalizationContext.Provider>
+    </UiLanguageContext.Provider>
   );
 }
 
 export function useUiLanguage(): UiLanguage {
-  return useContext(LocalizationContext);
+  return useContext(UiLanguageContext);
 }
 
 /** Returns the table for the interface language. */

@@ -42,7 +42,7 @@ function Menu<Value>({
 }
 
 /** The phone in a frame, beside the controls of its fake device. */
-export function Workbench(): ReactElement {
+export function PreviewPage(): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES['360 × 740']);
   const [platform, setPlatform] = useState(PLATFORMS.Android);
@@ -55,7 +55,7 @@ export function Workbench(): ReactElement {
   }
 
   return (
-    <main className="workbench">
+    <main className="preview-page">
       <iframe
         ref={frame}
         title="Phone"

@@ -7,7 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 
-export interface SettingRowProps
+export interface PreferenceRowProps
   extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   label: string;
   icon?: IconName;
@@ -18,13 +18,13 @@ export interface SettingRowProps
 }
 
 /** A row of a settings card. The whole row is one control. */
-export function SettingRow({
+export function PreferenceRow({
   label,
   icon,
   detail,
   accessory = <Icon name="chevron-forward" size={20} color="textSecondary" />,
   ...touchableProps
-}: SettingRowProps): ReactElement {
+}: PreferenceRowProps): ReactElement {
   const { tw } = useTheme();
   return (
     <Touchable
