@@ -3,7 +3,7 @@ import { number, object, string, type InferType } from 'yup';
 import { LETTERS } from '../../language/olChiki';
 import { readJson, type KeyValueStore } from '../../engine/storage';
 import { createObservable, type Observable } from '../observable';
-import { writeVersionedJson } from '../versionedStore';
+import { readJsonForUpdate, writeVersionedJson } from '../versionedStore';
 import { getCourse } from './course';
 
 export const PASSING_SCORE = 70;
@@ -20,13 +20,18 @@ export interface LessonProgress {
   attempts: number;
 }
 
+interface Attempt {
+  lessonId: string;
+  score: number;
+}
+
 interface ProgressService {
   /** One record for each lesson, in course order. */
   progress: Observable<LessonProgress[]>;
-  /** True after a failed write. The attempt still counts while the app runs. */
+  /** True after a failed save. The attempt still counts while the app runs. */
   hasUnsavedChanges: Observable<boolean>;
   recordAttempt(lessonId: string, score: number): void;
-  /** Retries a failed write. */
+  /** Retries a failed save. */
   saveProgress(): void;
   /** Throws, and changes nothing, if the store rejects the write. */
   resetProgress(): void;
@@ -43,8 +48,7 @@ const resultSchema = object({
 type LessonResult = InferType<typeof resultSchema>;
 
 /** A damaged record loses only its own lesson. */
-function readResults(store: KeyValueStore): LessonResult[] {
-  const records = readJson(store, PROGRESS_KEY);
+function selectValidResults(records: unknown): LessonResult[] {
   return Array.isArray(records)
     ? records.filter(record => resultSchema.isValidSync(record))
     : [];
@@ -65,6 +69,23 @@ function deriveProgress(results: LessonResult[]): LessonProgress[] {
   });
 }
 
+function addAttempt(
+  progress: LessonProgress[],
+  { lessonId, score }: Attempt,
+): LessonProgress[] {
+  return deriveProgress(
+    progress.map(record =>
+      record.lessonId === lessonId
+        ? {
+            lessonId,
+            bestScore: Math.max(record.bestScore, score),
+            attempts: record.attempts + 1,
+          }
+        : record,
+    ),
+  );
+}
+
 export function countLearnedLetters(progress: LessonProgress[]): number {
   const learnedSymbols = getCourse()
     .lessons.filter((_, index) => progress[index].status === 'completed')
@@ -73,17 +94,28 @@ export function countLearnedLetters(progress: LessonProgress[]): number {
 }
 
 export function createProgressService(store: KeyValueStore): ProgressService {
-  const progress = createObservable(deriveProgress(readResults(store)));
+  const progress = createObservable(
+    deriveProgress(selectValidResults(readJson(store, PROGRESS_KEY))),
+  );
   const hasUnsavedChanges = createObservable(false);
+  let unsavedAttempts: Attempt[] = [];
 
   function writeProgress(records: LessonProgress[]): void {
     writeVersionedJson(store, PROGRESS_KEY, JSON.stringify(records));
+    unsavedAttempts = [];
+    progress.setValue(records);
     hasUnsavedChanges.setValue(false);
   }
 
+  /** Reads the store again, because `progress` lacks the stored results if the first read failed. */
   function saveProgress(): void {
     try {
-      writeProgress(progress.getValue());
+      const storedResults = selectValidResults(
+        readJsonForUpdate(store, PROGRESS_KEY),
+      );
+      writeProgress(
+        unsavedAttempts.reduce(addAttempt, deriveProgress(storedResults)),
+      );
     } catch {
       hasUnsavedChanges.setValue(true);
     }
@@ -93,23 +125,12 @@ export function createProgressService(store: KeyValueStore): ProgressService {
     progress,
     hasUnsavedChanges,
     recordAttempt(lessonId, score) {
-      const results = progress.getValue().map(record =>
-        record.lessonId === lessonId
-          ? {
-              lessonId,
-              bestScore: Math.max(record.bestScore, score),
-              attempts: record.attempts + 1,
-            }
-          : record,
-      );
-      progress.setValue(deriveProgress(results));
+      const attempt = { lessonId, score };
+      unsavedAttempts.push(attempt);
+      progress.setValue(addAttempt(progress.getValue(), attempt));
       saveProgress();
     },
     saveProgress,
-    resetProgress() {
-      const initialProgress = deriveProgress([]);
-      writeProgress(initialProgress);
-      progress.setValue(initialProgress);
-    },
+    resetProgress: () => writeProgress(deriveProgress([])),
   };
 }

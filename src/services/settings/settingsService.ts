@@ -12,7 +12,7 @@ import type { KeyValueStore } from '../../engine/storage';
 import { createObservable, type Observable } from '../observable';
 import { writeVersionedJson } from '../versionedStore';
 
-/** Both methods throw if the store rejects a write. */
+/** Both methods throw if the store rejects a read or a write. */
 interface SettingsService {
   settings: Observable<Settings>;
   updateSettings(changes: Partial<Settings>): void;
@@ -38,7 +38,12 @@ export function createSettingsService(
   return {
     settings,
     updateSettings(changes) {
-      const updatedSettings = { ...settings.getValue(), ...changes };
+      // Throws if the store cannot be read, where `readSettings` would return the defaults.
+      store.getString(SETTINGS_STORE_KEYS.settings);
+      const updatedSettings = {
+        ...readSettings(store, isValidSetting),
+        ...changes,
+      };
       if (changes.voiceLanguage) {
         writeValue(SETTINGS_STORE_KEYS.voiceLanguageChangedAtMs, getTimeMs());
       }

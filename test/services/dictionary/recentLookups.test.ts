@@ -1,5 +1,6 @@
 import { createMemoryStore } from '../../../dev/fakes/memoryStore';
 import { createRecentLookupService } from '../../../src/services/dictionary/recentLookups';
+import { runWithFailingReads } from '../storeFaults';
 
 function listIds(service) {
   return service.lookups.getValue().map(lookup => lookup.entryId);
@@ -59,4 +60,35 @@ test('a lookup that a full store rejected is written with the next one', () => {
   service.addLookup('ᱚᱛ');
 
   expect(listIds(createRecentLookupService(store))).toEqual(['ᱚᱛ', 'ᱫᱟᱜ']);
+});
+
+describe('after a start at which the store could not be read', () => {
+  function restartWithFailingReads() {
+    const { store } = createServiceWith(['ᱫᱟᱜ']);
+    const service = runWithFailingReads(store, () =>
+      createRecentLookupService(store),
+    );
+    return { store, service };
+  }
+
+  test('a lookup is added to the stored ones', () => {
+    const { store, service } = restartWithFailingReads();
+
+    service.addLookup('ᱚᱛ');
+
+    expect(listIds(createRecentLookupService(store))).toEqual(['ᱚᱛ', 'ᱫᱟᱜ']);
+  });
+
+  test('a lookup during another failed read is written with the next one', () => {
+    const { store, service } = restartWithFailingReads();
+    runWithFailingReads(store, () => service.addLookup('ᱚᱛ'));
+
+    service.addLookup('ᱫᱟᱨᱮ');
+
+    expect(listIds(createRecentLookupService(store))).toEqual([
+      'ᱫᱟᱨᱮ',
+      'ᱚᱛ',
+      'ᱫᱟᱜ',
+    ]);
+  });
 });

@@ -3,6 +3,7 @@ import {
   createProgressService,
   PROGRESS_KEY,
 } from '../../../src/services/lessons/progressService';
+import { runWithFailingReads } from '../storeFaults';
 
 function getStatuses(service) {
   return service.progress
@@ -112,4 +113,77 @@ test('a reset that cannot be written throws and keeps the progress', () => {
   store.isFull = true;
   expect(service.resetProgress).toThrow();
   expect(getStatuses(service)[0]).toBe('completed');
+});
+
+describe('after a start at which the store could not be read', () => {
+  function restartWithFailingReads() {
+    const store = createMemoryStore();
+    createServiceAfter([80], store).recordAttempt('row-2', 90);
+    const service = runWithFailingReads(store, () =>
+      createProgressService(store),
+    );
+    return { store, service };
+  }
+
+  function readProgress(store) {
+    return createProgressService(store).progress.getValue().slice(0, 2);
+  }
+
+  const EXPECTED_PROGRESS = [
+    { lessonId: 'row-1', status: 'completed', bestScore: 80, attempts: 2 },
+    { lessonId: 'row-2', status: 'completed', bestScore: 90, attempts: 1 },
+  ];
+
+  test('an attempt is added to the stored results', () => {
+    const { store, service } = restartWithFailingReads();
+    service.recordAttempt('row-1', 50);
+    expect(readProgress(store)).toEqual(EXPECTED_PROGRESS);
+  });
+
+  test('an attempt makes the stored results visible', () => {
+    const { service } = restartWithFailingReads();
+    service.recordAttempt('row-1', 50);
+    expect(service.progress.getValue().slice(0, 2)).toEqual(EXPECTED_PROGRESS);
+  });
+
+  test('another failed read counts as a failed save', () => {
+    const { store, service } = restartWithFailingReads();
+    runWithFailingReads(store, () => service.recordAttempt('row-1', 50));
+    expect(service.hasUnsavedChanges.getValue()).toBe(true);
+  });
+
+  test('a retry adds the unsaved attempt to the stored results', () => {
+    const { store, service } = restartWithFailingReads();
+    runWithFailingReads(store, () => service.recordAttempt('row-1', 50));
+    service.saveProgress();
+    expect(readProgress(store)).toEqual(EXPECTED_PROGRESS);
+  });
+});
+
+test('an attempt counts once, however often its save is retried', () => {
+  const store = createMemoryStore();
+  store.isFull = true;
+  const service = createServiceAfter([80], store);
+  service.saveProgress();
+  store.isFull = false;
+  service.saveProgress();
+  service.saveProgress();
+  expect(service.progress.getValue()[0].attempts).toBe(1);
+});
+
+test('a reset discards an unsaved attempt', () => {
+  const store = createMemoryStore();
+  store.isFull = true;
+  const service = createServiceAfter([80], store);
+  store.isFull = false;
+  service.resetProgress();
+  service.saveProgress();
+  expect(service.progress.getValue()[0].attempts).toBe(0);
+});
+
+test('an attempt replaces stored text that is not JSON', () => {
+  const store = createMemoryStore();
+  store.setString(PROGRESS_KEY, '{');
+  createServiceAfter([80], store);
+  expect(getStatuses(createProgressService(store))[0]).toBe('completed');
 });

@@ -6,6 +6,7 @@ import {
   readVoiceLanguageChangeTimeMs,
 } from '../../../src/engine/settings';
 import { createSettingsService } from '../../../src/services/settings/settingsService';
+import { runWithFailingReads } from '../storeFaults';
 
 function loadSettings(json) {
   const store = createMemoryStore();
@@ -83,4 +84,33 @@ it('erases the learning store even on a full disk', () => {
     createSettingsService(store, eraseLearningStore).clearLearnedWords,
   ).toThrow();
   expect(eraseLearningStore).toHaveBeenCalledTimes(1);
+});
+
+describe('after a start at which the store could not be read', () => {
+  function restartWithFailingReads() {
+    const store = createMemoryStore();
+    createSettingsService(store, null).updateSettings({ uiLanguage: 'sat' });
+    const service = runWithFailingReads(store, () =>
+      createSettingsService(store, null),
+    );
+    return { store, service };
+  }
+
+  it('keeps the stored settings when another one changes', () => {
+    const { store, service } = restartWithFailingReads();
+    service.updateSettings({ theme: 'dark' });
+    expect(readSettings(store)).toMatchObject({
+      uiLanguage: 'sat',
+      theme: 'dark',
+    });
+  });
+
+  it('rejects a change while reads still fail', () => {
+    const { store, service } = restartWithFailingReads();
+    expect(() =>
+      runWithFailingReads(store, () =>
+        service.updateSettings({ theme: 'dark' }),
+      ),
+    ).toThrow('Cannot read key "settings"');
+  });
 });
