@@ -1,18 +1,14 @@
 /** Types a text file on the keyboard, one line a field, and reports keystroke savings. */
 import { readFileSync } from 'node:fs';
+import { readPathArgument } from '../../scripts/readPathArgument';
 import { hasOlChiki } from '../../src/language/olChiki';
+import { formatShare } from './formatShare';
 import { measureTyping } from './measureTyping';
 
-const filePath = process.argv[2];
-if (!filePath) {
-  console.error('Usage: npm run evaluate:prediction -- <text file>');
-  process.exit(2);
-}
-
+const filePath = readPathArgument('npm run evaluate:prediction -- <text file>');
 const text = readFileSync(filePath, 'utf8');
 const lines = text.split(/\r?\n/);
 const script = hasOlChiki(text) ? 'olchiki' : 'latin';
-const formatShare = (share: number): string => `${(100 * share).toFixed(1)}%`;
 
 for (const isLearning of [false, true]) {
   const { wordCount, nextWordCount, cost, fullCost } = measureTyping(

@@ -8,10 +8,11 @@ import {
 } from '../../src/engine/prediction/modelFormat';
 import { buildMaxima } from '../../src/engine/prediction/rangeMaximum';
 import type { Script } from '../../src/language/lexicon';
+import { sumValues } from '../../src/math/numbers';
 import {
   BACKOFF_WORD,
   ensureMap,
-  sumValues,
+  indexSpellings,
   type Counts,
   type NestedCounts,
   type WordTables,
@@ -25,9 +26,7 @@ type Sections<Prefix extends string> = Pick<
 >;
 
 export function compileModel(tables: WordTables, script: Script): ArrayBuffer {
-  const spellings = new Map(
-    [...tables.words.keys()].map(word => [word.toLowerCase(), word]),
-  );
+  const spellings = indexSpellings(tables.words);
   const words = [...spellings.keys()].sort();
   const casedWords = words.map(word => spellings.get(word) ?? word);
   const frequencyTotal = sumValues(tables.words.values());

@@ -1,6 +1,7 @@
 import { en_IN } from '@faker-js/faker';
 import offensivePhrases from 'naughty-words/en.json';
 import { isWord } from '../../src/language/tokenizer';
+import { sumValues } from '../../src/math/numbers';
 import {
   findOccurrences,
   readLines,
@@ -9,13 +10,7 @@ import {
 } from './corpus';
 import { estimateBigrams } from './estimateBigrams';
 import { countWords, flattenCounts, scaleCounts } from './estimateFrequencies';
-import {
-  addCount,
-  MILLION,
-  sumValues,
-  type Counts,
-  type WordTables,
-} from './wordTables';
+import { addCount, MILLION, type Counts, type WordTables } from './wordTables';
 
 const TEXT_WEIGHTS: Record<string, number> = {
   'corpus/english/tatoeba.txt': 1,

@@ -2,15 +2,13 @@
  * Estimates bigram counts by interpolated absolute discounting. The count that
  * a word's row gives up goes to the row of its ending, as in Kneser-Ney.
  */
-import {
-  getEndingContexts,
-  isSentenceStart,
-} from '../../src/engine/prediction/modelFormat';
+import { getEndingContexts } from '../../src/engine/prediction/modelFormat';
+import { isWord } from '../../src/language/tokenizer';
+import { sumValues } from '../../src/math/numbers';
 import type { Sentence } from './corpus';
 import {
   BACKOFF_WORD,
   ensureMap,
-  sumValues,
   type Counts,
   type NestedCounts,
 } from './wordTables';
@@ -97,7 +95,7 @@ export function estimateBigrams(
   }
   const rows: NestedCounts = new Map();
   wordRows.forEach((row, context) => {
-    if (shares.has(context) || isSentenceStart(context)) {
+    if (shares.has(context) || !isWord(context)) {
       rows.set(context, discountRow(row, WORD_DISCOUNT));
     }
   });

@@ -1,9 +1,9 @@
 import { isSentenceStart } from '../../src/engine/prediction/modelFormat';
+import { sumValues } from '../../src/math/numbers';
 import type { Sentence } from './corpus';
 import {
   addCount,
   ensureMap,
-  sumValues,
   type Counts,
   type NestedCounts,
 } from './wordTables';

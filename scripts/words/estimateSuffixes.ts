@@ -3,21 +3,21 @@ import {
   MAX_SUFFIX_LENGTH,
   MIN_STEM_LENGTH,
 } from '../../src/engine/prediction/suffixedWords';
+import { sumValues } from '../../src/math/numbers';
 import { selectHighestCounts } from './estimateFrequencies';
 import {
   addCount,
   ensureMap,
-  sumValues,
   type Counts,
   type NestedCounts,
 } from './wordTables';
 
 /** A stem is at least this many times as frequent as its suffixed word. */
-const MIN_STEM_RATIO = 1;
+const MIN_STEM_RATIO = 0.3;
 /** Each word counts at most this much, so that productivity outweighs frequency. */
-const MAX_WORD_WEIGHT = 3;
+const MAX_WORD_WEIGHT = 0.5;
 const MIN_STEM_COUNT = 20;
-const MAX_SUFFIX_COUNT = 400;
+const MAX_SUFFIX_COUNT = 600;
 /** The weight of all stems' suffixes in the row of one final character. */
 const POOLED_WEIGHT = 30;
 

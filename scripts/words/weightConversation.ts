@@ -3,8 +3,9 @@
  * first- or second-person pronouns label the sentences, and a naive Bayes
  * classifier extends the label to those with similar words and verb endings.
  */
+import { sumValues } from '../../src/math/numbers';
 import type { Sentence } from './corpus';
-import { addCount, sumValues, type Counts } from './wordTables';
+import { addCount, type Counts } from './wordTables';
 
 const CONVERSATION_MARKER =
   /[?!]|(?:^| )(?:ᱤᱧ|ᱟᱢ|ᱟᱞᱮ|ᱟᱵᱚ|ᱟᱯᱮ|ᱟᱞᱟᱝ|ᱟᱹᱞᱤᱧ|ᱟᱵᱮᱱ|ᱟᱞᱚᱢ|ᱵᱟᱹᱧ|ᱵᱟᱢ)(?:ᱟᱹ?ᱜ|[ᱭᱣ]ᱟᱜ|ᱫᱚ|ᱨᱮᱱ)?(?= )/;

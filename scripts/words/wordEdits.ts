@@ -3,6 +3,7 @@ import { normalizeSpelling } from '../../src/language/spelling';
 import { getWordScript, isWord } from '../../src/language/tokenizer';
 import {
   getTablePath,
+  indexSpellings,
   MILLION,
   readCounts,
   readRows,
@@ -15,9 +16,7 @@ export function applyWordEdits(
   edits: string[][],
   script: Script,
 ): Counts {
-  const spellings = new Map(
-    [...words.keys()].map(word => [word.toLowerCase(), word]),
-  );
+  const spellings = indexSpellings(words);
   const editedWords = new Map(words);
   for (const [typedWord, typedEdit = ''] of edits) {
     const word = normalizeSpelling(typedWord);

@@ -37,12 +37,9 @@ export function ensureMap<Value>(
   return map;
 }
 
-export function sumValues(values: Iterable<number>): number {
-  let sum = 0;
-  for (const value of values) {
-    sum += value;
-  }
-  return sum;
+/** Returns each word of `words` in its own case, by its lowercase form. */
+export function indexSpellings(words: Counts): Map<string, string> {
+  return new Map([...words.keys()].map(word => [word.toLowerCase(), word]));
 }
 
 export function getTablePath(script: Script, tableName: string): string {

@@ -1,4 +1,4 @@
-export interface CharacterName {
+interface CharacterName {
   /** The Unicode name, in title case. */
   latin: string;
   olChiki: string;

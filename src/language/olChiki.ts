@@ -3,7 +3,6 @@ export const LETTERS = 'ᱚᱛᱜᱝᱞᱟᱠᱡᱢᱣᱤᱥᱦᱧᱨᱩᱪᱫ�
 export const VOWELS = 'ᱚᱟᱤᱩᱮᱳ';
 /** Consonants that are glottalized unless a vowel or the ahad follows. */
 export const CHECKED_CONSONANTS = 'ᱜᱡᱫᱵ';
-export const ASPIRATION_LETTER = 'ᱷ';
 
 /** The six marks, U+1C78 to U+1C7D. They are spacing letters and belong to words. */
 export const MARKS = 'ᱸᱹᱺᱻᱼᱽ';

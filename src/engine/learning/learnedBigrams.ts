@@ -7,7 +7,7 @@ const SHARD_COUNT = 512;
 const WORD_SEPARATOR = ' ';
 
 /** The words that the user typed after one previous word. */
-export interface Successors {
+interface Successors {
   total: number;
   getCount(word: string): number;
   streamWords(prefix: string): WordStream;
@@ -34,6 +34,12 @@ export class LearnedBigrams {
     );
   }
 
+  getCount(previousWord: string, word: string): number {
+    return this.table
+      .getShard(getShardName(previousWord))
+      .getValue(previousWord + WORD_SEPARATOR + word, 'count');
+  }
+
   /** The result is valid until the table changes. */
   getSuccessors(previousWord: string): Successors {
     const shard = this.table.getShard(getShardName(previousWord));
@@ -49,7 +55,8 @@ export class LearnedBigrams {
 
   /**
    * Removes each bigram that has one of `words` on either side. None of them was
-   * used after `lastUsed`, so a shard whose rows are all newer has none second.
+   * used after `lastUsed`, so only a shard with a row that old can hold one as a
+   * next word.
    */
   removeWords(words: ReadonlySet<string>, lastUsed: number): void {
     const shardNames = new Set([

@@ -1,13 +1,15 @@
-import { isSentenceStart } from '../prediction/modelFormat';
+import { isWord } from '../../language/tokenizer';
 import type { EngineHost } from '../protocol';
 import { readClearCounter } from '../settings';
 import { FORMAT_VERSION_KEY, type KeyValueStore } from '../storage';
 import { LearnedBigrams } from './learnedBigrams';
 import { LearnedWords, type WordUsage } from './learnedWords';
 import { RemovedWords } from './removedWords';
+import { TaughtWords } from './taughtWords';
 
 export const MAX_WORD_COUNT = 20000;
 export const MAX_BIGRAM_COUNT = 50000;
+const MAX_TAUGHT_WORD_COUNT = 200;
 
 const FORMAT_VERSION = '1';
 /** The value of the settings' clear counter when this store was started. */
@@ -18,6 +20,7 @@ export class LearnedData {
   words!: LearnedWords;
   bigrams!: LearnedBigrams;
   removedWords!: RemovedWords;
+  taughtWords!: TaughtWords;
   hasUnsavedChanges = false;
 
   private readonly store: KeyValueStore;
@@ -40,7 +43,7 @@ export class LearnedData {
     // A previous word that is not learned may be pasted, private or removed.
     if (
       previousWord !== null &&
-      (isSentenceStart(previousWord) || this.words.getCount(previousWord) > 0)
+      (!isWord(previousWord) || this.words.getCount(previousWord) > 0)
     ) {
       this.bigrams.addBigram(previousWord, word);
     }
@@ -50,6 +53,7 @@ export class LearnedData {
 
   removeWord(word: string): void {
     this.removedWords.add(word);
+    this.taughtWords.removeWord(word);
     this.wordsToPurge.add(word);
     this.hasUnsavedChanges = true;
   }
@@ -96,6 +100,7 @@ export class LearnedData {
     this.words = new LearnedWords(currentStore);
     this.bigrams = new LearnedBigrams(currentStore);
     this.removedWords = new RemovedWords(currentStore);
+    this.taughtWords = new TaughtWords(currentStore);
   }
 
   private hasCurrentHeader(): boolean {
@@ -114,7 +119,7 @@ export class LearnedData {
   }
 
   private writeBatch(timeSeconds: number): void {
-    const { words, bigrams, wordsToPurge } = this;
+    const { words, bigrams, taughtWords, wordsToPurge } = this;
     if (!this.hasCurrentHeader()) {
       this.resetStore();
     }
@@ -126,10 +131,13 @@ export class LearnedData {
     const eviction = words.table.evictRows(MAX_WORD_COUNT);
     if (eviction.keys.size > 0) {
       bigrams.removeWords(eviction.keys, eviction.lastUsed);
+      eviction.keys.forEach(word => taughtWords.removeWord(word));
     }
     bigrams.table.evictRows(MAX_BIGRAM_COUNT);
+    taughtWords.table.evictRows(MAX_TAUGHT_WORD_COUNT);
     words.table.save(timeSeconds);
     bigrams.table.save(timeSeconds);
+    taughtWords.table.save(timeSeconds);
     if (wordsToPurge.size > 0) {
       this.rewriteStore();
       wordsToPurge.clear();
@@ -138,7 +146,11 @@ export class LearnedData {
 
   /** The store appends, so only a new file makes a removed word unreadable. */
   private rewriteStore(): void {
-    const tables = [this.words.table, this.bigrams.table];
+    const tables = [
+      this.words.table,
+      this.bigrams.table,
+      this.taughtWords.table,
+    ];
     // The copy of the store takes the memory that the shards had.
     tables.forEach(table => table.unloadShards(0));
     const keys = tables.flatMap(table => table.getStoreKeys());

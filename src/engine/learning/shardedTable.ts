@@ -15,7 +15,7 @@ type Directory = Table<(typeof DIRECTORY_COLUMNS)[number]>;
 /** The `lastUsed` of a row until its batch is saved. */
 const UNSAVED = 0xffffffff;
 
-export interface TableSchema<Column extends string> {
+interface TableSchema<Column extends string> {
   /** The directory's key in the store, and the beginning of each shard's key. */
   name: string;
   columnNames: readonly (Column | UsageColumn)[];

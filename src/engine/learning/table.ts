@@ -80,7 +80,8 @@ export class Table<Column extends string> {
       for (const name of this.columnNames) {
         const values = new Uint32Array(this.keys.length);
         values.set(this.columns[name]);
-        values.copyWithin(index + 1, index)[index] = 0;
+        values.copyWithin(index + 1, index);
+        values[index] = 0;
         this.columns[name] = values;
       }
     }

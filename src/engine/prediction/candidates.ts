@@ -2,15 +2,18 @@ import { findCorrectedPrefixes } from './corrections';
 import type { Ranker } from './ranker';
 import { findSuffixedWords } from './suffixedWords';
 import { CANDIDATE_COUNT, type KeyNeighbours } from './types';
+import type { Vocabulary } from './vocabulary';
 import { compareScoredWords, type ScoredWord } from './wordStream';
 
-/** Exact completions have run short when fewer than three reach this score. */
+/** Alternatives are searched when fewer than three exact completions reach this score. */
 const MIN_LIKELY_SCORE = 0.0001;
 
-/** Returns the best distinct words of `words`, best first. */
-function selectBestWords(words: ScoredWord[]): ScoredWord[] {
+const CONTRACTION_ENDING = /(?:[dmst]|ll|re|ve)$/;
+
+/** Returns the first `CANDIDATE_COUNT` distinct words of `words`. */
+function selectDistinctWords(words: ScoredWord[]): ScoredWord[] {
   const best: ScoredWord[] = [];
-  for (const scored of [...words].sort(compareScoredWords)) {
+  for (const scored of words) {
     if (
       best.length < CANDIDATE_COUNT &&
       !best.some(({ word }) => word === scored.word)
@@ -21,7 +24,11 @@ function selectBestWords(words: ScoredWord[]): ScoredWord[] {
   return best;
 }
 
-function getScoreToBeat(best: ScoredWord[]): number {
+function selectBestWords(words: ScoredWord[]): ScoredWord[] {
+  return selectDistinctWords([...words].sort(compareScoredWords));
+}
+
+function getThresholdScore(best: ScoredWord[]): number {
   return best[CANDIDATE_COUNT - 1]?.value ?? 0;
 }
 
@@ -33,7 +40,7 @@ function addCompletions(
   weight: number,
 ): ScoredWord[] {
   const completions = ranker
-    .rankCompletions(prefix, getScoreToBeat(best) / weight)
+    .rankCompletions(prefix, getThresholdScore(best) / weight)
     .map(({ word, value }) => ({ word, value: value * weight }));
   return completions.length > 0
     ? selectBestWords([...best, ...completions])
@@ -59,7 +66,7 @@ function addAlternatives(
   const { vocabulary } = ranker;
   let best = selectBestWords([
     ...completions,
-    ...findSuffixedWords(prefix, ranker, getScoreToBeat(completions)),
+    ...findSuffixedWords(prefix, ranker, getThresholdScore(completions)),
   ]);
   for (const correction of findCorrectedPrefixes(
     prefix,
@@ -72,10 +79,19 @@ function addAlternatives(
   return best;
 }
 
+/** Returns whether `prefix` is a contraction without its apostrophe, such as "im". */
+function isUnmarkedContraction(
+  prefix: string,
+  vocabulary: Vocabulary,
+): boolean {
+  const contraction = prefix.replace(CONTRACTION_ENDING, "'$&");
+  return contraction !== prefix && vocabulary.isBundled(contraction);
+}
+
 /**
- * Returns the lowercase candidates for `prefix`. The two best exact completions
- * always come first; when completions run short, alternatives compete for the
- * remaining positions.
+ * Returns the lowercase candidates for `prefix`, best first. The two best exact
+ * completions always stay; when few are likely, alternatives compete for the
+ * remaining slots.
  */
 export function findCandidates(
   prefix: string,
@@ -83,23 +99,26 @@ export function findCandidates(
   keyNeighbours: KeyNeighbours,
 ): string[] {
   const { vocabulary } = ranker;
-  // The space bar enters a complete word in one tap too, so it gives up its position.
+  // The space bar enters a complete word in one tap too, so it is ranked only for a free slot.
   const skippedWord = vocabulary.getCaseMask(prefix) === 0 ? prefix : '';
-  const completions = ranker.rankCompletions(prefix, 0, skippedWord);
-  const isShort =
-    prefix !== '' && getScoreToBeat(completions) < MIN_LIKELY_SCORE;
-  const best = isShort
-    ? [
+  const completions = ranker.rankCompletions(
+    prefix,
+    0,
+    word => word !== skippedWord,
+  );
+  const needsAlternatives =
+    prefix !== '' &&
+    (getThresholdScore(completions) < MIN_LIKELY_SCORE ||
+      isUnmarkedContraction(prefix, vocabulary));
+  const best = needsAlternatives
+    ? selectDistinctWords([
         ...completions.slice(0, CANDIDATE_COUNT - 1),
         ...addAlternatives(completions, prefix, ranker, keyNeighbours),
-      ]
+      ]).sort(compareScoredWords)
     : completions;
-  const words = [...new Set(best.map(({ word }) => word))].slice(
-    0,
-    CANDIDATE_COUNT,
-  );
-  const hasRoom = words.length < CANDIDATE_COUNT && !words.includes(prefix);
-  return hasRoom && vocabulary.getFrequency(prefix) > 0
+  const words = best.map(({ word }) => word);
+  const hasFreeSlot = words.length < CANDIDATE_COUNT && !words.includes(prefix);
+  return hasFreeSlot && vocabulary.getFrequency(prefix) > 0
     ? [prefix, ...words]
     : words;
 }

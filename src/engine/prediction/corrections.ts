@@ -10,11 +10,11 @@ import type { KeyNeighbours } from './types';
 /** How likely each error is, relative to typing the word's own spelling. */
 const OMITTED_MARK_WEIGHT = 0.1;
 const CONFUSED_LETTER_WEIGHT = 0.02;
-/** A neighbouring key, or two letters in the wrong order. */
-const SLIP_WEIGHT = 0.002;
+/** A neighbouring key, two letters in the wrong order, or a letter doubled or not. */
+const TYPO_WEIGHT = 0.002;
 
 /** A shorter prefix is one key away from too many others. */
-const MIN_SLIP_PREFIX_LENGTH = 3;
+const MIN_TYPO_PREFIX_LENGTH = 3;
 
 /** The marks that may follow each letter. An apostrophe may follow any Latin letter. */
 const MARKS_BY_LETTER = new Map([
@@ -50,7 +50,7 @@ interface Search {
 
 /**
  * Returns the prefixes in `lexicon` that `typedPrefix` may stand for, most
- * likely first. Each differs from it by one slip, or by omitted marks and at
+ * likely first. Each differs from it by one typo, or by omitted marks and at
  * most one confused letter.
  */
 export function findCorrectedPrefixes(
@@ -94,7 +94,7 @@ function extendPrefix(
   const character = typedPrefix[position];
   const next = position + 1;
   extendPrefix(search, prefix + character, next, weight);
-  if (weight === SLIP_WEIGHT) {
+  if (weight === TYPO_WEIGHT) {
     return;
   }
   const marks =
@@ -113,17 +113,20 @@ function extendPrefix(
   if (confusedLetter && weight > CONFUSED_LETTER_WEIGHT) {
     extendPrefix(search, prefix + confusedLetter, next, CONFUSED_LETTER_WEIGHT);
   }
-  if (weight === 1 && typedPrefix.length >= MIN_SLIP_PREFIX_LENGTH) {
-    if (next < typedPrefix.length && typedPrefix[next] !== character) {
+  if (weight === 1 && typedPrefix.length >= MIN_TYPO_PREFIX_LENGTH) {
+    if (typedPrefix[next] === character) {
+      extendPrefix(search, prefix + character, next + 1, TYPO_WEIGHT);
+    } else if (next < typedPrefix.length) {
+      extendPrefix(search, prefix + character + character, next, TYPO_WEIGHT);
       extendPrefix(
         search,
         prefix + typedPrefix[next] + character,
         next + 1,
-        SLIP_WEIGHT,
+        TYPO_WEIGHT,
       );
     }
     for (const neighbour of search.keyNeighbours.get(character) ?? '') {
-      extendPrefix(search, prefix + neighbour, next, SLIP_WEIGHT);
+      extendPrefix(search, prefix + neighbour, next, TYPO_WEIGHT);
     }
   }
 }

@@ -10,7 +10,7 @@ export const MODEL_NAMES: Record<Script, ModelName> = {
 
 /** "SKM" and the format version, 1, as little-endian bytes. */
 const MAGIC_NUMBER = 0x014d4b53;
-const WORD_SIZE_BYTES = 4;
+const ALIGNMENT_BYTES = 4;
 
 /** In file order. */
 const SECTION_TYPES = {
@@ -54,6 +54,21 @@ export const SENTENCE_STARTS: Record<Script, string> = {
   latin: '.',
 };
 
+/**
+ * The previous word after a comma, a semicolon or a colon. Both scripts share
+ * the table of learned bigrams, so each needs its own.
+ */
+export const CLAUSE_STARTS: Record<Script, string> = {
+  olchiki: ',',
+  latin: ';',
+};
+
+/** The previous word after any number. */
+export const NUMBER_CONTEXTS: Record<Script, string> = {
+  olchiki: '#',
+  latin: '%',
+};
+
 export function isSentenceStart(previousWord: string | null): boolean {
   return (
     previousWord === SENTENCE_STARTS.olchiki ||
@@ -89,10 +104,10 @@ export const SHARES_BY_LEVEL = Array.from(
 
 /** Returns each section's byte offset, followed by the file's length. */
 function getSectionOffsets(header: Uint32Array): number[] {
-  const offsets = [HEADER_LENGTH * WORD_SIZE_BYTES];
+  const offsets = [HEADER_LENGTH * Uint32Array.BYTES_PER_ELEMENT];
   SECTION_NAMES.forEach((name, index) => {
     const size = header[1 + index] * SECTION_TYPES[name].BYTES_PER_ELEMENT;
-    const paddedSize = Math.ceil(size / WORD_SIZE_BYTES) * WORD_SIZE_BYTES;
+    const paddedSize = Math.ceil(size / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
     offsets.push(offsets[index] + paddedSize);
   });
   return offsets;

@@ -1,10 +1,12 @@
 import type { Script } from '../../language/lexicon';
+import { PHAARKAA } from '../../language/olChiki';
 import { normalizeSpelling } from '../../language/spelling';
 import { getWordScript } from '../../language/tokenizer';
 import { CommitDetector } from '../learning/commitDetector';
 import { LearnedData } from '../learning/learnedData';
 import type { EngineHost } from '../protocol';
 import { findCandidates, findCompletions } from './candidates';
+import { findFirstWords } from './firstWords';
 import { LanguageModel } from './languageModel';
 import { applyTypedCase, getCaseMask } from './letterCase';
 import { isSentenceStart, MODEL_NAMES } from './modelFormat';
@@ -17,6 +19,9 @@ import {
 } from './textAnalysis';
 import type { KeyNeighbours, Prediction, Predictor } from './types';
 import { Vocabulary } from './vocabulary';
+
+/** A new word is certain to appear on its first letter after this many uses. */
+const TAUGHT_USE_COUNT = 3;
 
 /** Models and learned tables load on first use. */
 export function createPredictor(host: EngineHost): Predictor {
@@ -57,7 +62,8 @@ export function createPredictor(host: EngineHost): Predictor {
     const ranker = new Ranker(vocabulary, null);
     const markedScore = ranker.rankCompletions(prefix)[0]?.value ?? 0;
     return (
-      prefix.endsWith('ᱼ') || markedScore > ranker.getScore(prefix.slice(0, -1))
+      prefix.endsWith(PHAARKAA) ||
+      markedScore > ranker.getScore(prefix.slice(0, -1))
     );
   }
 
@@ -73,12 +79,14 @@ export function createPredictor(host: EngineHost): Predictor {
     const { typedText, prefix } = unfinishedWord;
     const text = textBefore.slice(0, textBefore.length - typedText.length);
     const ranker = getRanker(text, script);
-    const words = findCandidates(prefix, ranker, keyNeighbours);
+    const isFirstWord = text.trim() === '';
+    const words = isFirstWord
+      ? findFirstWords(prefix, ranker, keyNeighbours)
+      : findCandidates(prefix, ranker, keyNeighbours);
     if (script === 'olchiki') {
       return { typedText, candidates: words };
     }
-    const startsSentence =
-      text.trim() === '' || isSentenceStart(ranker.previousWord);
+    const startsSentence = isFirstWord || isSentenceStart(ranker.previousWord);
     const impliedMask = typedText === '' && startsSentence ? 1 : 0;
     const candidates = words.map(word =>
       applyTypedCase(
@@ -104,6 +112,12 @@ export function createPredictor(host: EngineHost): Predictor {
       isBundled: vocabulary.isBundled(lowercaseWord),
       caseMask: showsOwnCase ? getCaseMask(word) : null,
     });
+    if (
+      learned.words.getCount(lowercaseWord) === TAUGHT_USE_COUNT &&
+      vocabulary.isRare(lowercaseWord)
+    ) {
+      learned.taughtWords.addWord(lowercaseWord);
+    }
     lastRanker = null;
   }
 

@@ -112,12 +112,12 @@ export class Ranker {
    * Returns the best words that begin with `prefix`, by Fagin's threshold
    * algorithm: each term streams its words in descending order, so no unseen
    * word can score more than the streams' current values together. Words that
-   * score less than `minScore` are left out, and so is `skippedWord`.
+   * score less than `minScore` are left out, and so are those that fail `isEligible`.
    */
   rankCompletions(
     prefix: string,
     minScore: number = 0,
-    skippedWord: string = '',
+    isEligible: (word: string) => boolean = () => true,
   ): ScoredWord[] {
     const cursors: Cursor[] = [];
     for (const term of this.terms) {
@@ -131,7 +131,7 @@ export class Ranker {
         cursors.push({ term, stream, unitScore, readCount: 0 });
       }
     }
-    const seenWords = new Set([skippedWord]);
+    const seenWords = new Set<string>();
     const best: ScoredWord[] = [];
 
     while (this.canImprove(best, cursors, minScore)) {
@@ -144,6 +144,7 @@ export class Ranker {
       if (
         scored.value >= minScore &&
         isAmongBest(scored, best) &&
+        isEligible(word) &&
         this.canOffer(word, prefix)
       ) {
         best.push(scored);

@@ -7,9 +7,22 @@ export const MAX_SUFFIX_LENGTH = 8;
 
 /** Scales a stem's score and a suffix's share to the score of the unseen word. */
 const SUFFIXED_WORD_WEIGHT = 0.1;
+/** Below the scores of known stems, so that it fills only free slots. */
+const UNKNOWN_STEM_SCORE = 0.0000001;
+const MIN_UNKNOWN_STEM_LENGTH = 4;
+
+/** An unknown stem, such as a name, counts only once its suffix has begun. */
+function getStemScore(stem: string, prefix: string, ranker: Ranker): number {
+  if (ranker.vocabulary.getFrequency(stem) > 0) {
+    return ranker.getScore(stem);
+  }
+  return stem.length >= MIN_UNKNOWN_STEM_LENGTH && stem !== prefix
+    ? UNKNOWN_STEM_SCORE
+    : 0;
+}
 
 /**
- * Returns words that begin with `prefix` and consist of a known stem
+ * Returns words that begin with `prefix` and consist of a stem
  * and a productive suffix, with estimated scores above `minScore`.
  */
 export function findSuffixedWords(
@@ -25,10 +38,10 @@ export function findSuffixedWords(
   );
   for (let length = minLength; length <= prefix.length; length++) {
     const stem = prefix.slice(0, length);
-    if (vocabulary.getFrequency(stem) === 0) {
+    const weight = SUFFIXED_WORD_WEIGHT * getStemScore(stem, prefix, ranker);
+    if (weight <= minScore) {
       continue;
     }
-    const weight = SUFFIXED_WORD_WEIGHT * ranker.getScore(stem);
     const suffixes = vocabulary.model.streamSuffixes(
       stem,
       prefix.slice(length),

@@ -14,10 +14,13 @@ import {
   tokenize,
   type Token,
 } from '../../language/tokenizer';
-import { SENTENCE_STARTS } from './modelFormat';
+import { CLAUSE_STARTS, NUMBER_CONTEXTS, SENTENCE_STARTS } from './modelFormat';
 
 /** Enough for a word, a spaced quotation mark and a spaced comma before it. */
 const CONTEXT_RUN_COUNT = 3;
+
+const CLAUSE_END = /[,;:]$/;
+const NUMBER = /^[0-9᱐-᱙][0-9᱐-᱙,.:]*$/;
 
 const WORD_CHARACTERS: Record<Script, RegExp> = {
   olchiki: new RegExp(`[-.:~ᱚ-ᱽ${INVISIBLE_RANGES}]`),
@@ -89,16 +92,20 @@ export function getUnfinishedWord(
 export function getContextText(text: string): string {
   const runs = text.split(' ');
   let start = runs.length;
-  for (let runCount = 0; start > 0 && runCount < CONTEXT_RUN_COUNT; ) {
-    runCount += Number(runs[--start] !== '');
+  let runCount = 0;
+  while (start > 0 && runCount < CONTEXT_RUN_COUNT) {
+    start--;
+    if (runs[start] !== '') {
+      runCount++;
+    }
   }
   return runs.slice(start).join(' ');
 }
 
 /**
  * Returns the context of the word at `tokens[index]`: the lowercase word before
- * it, a sentence start, or null at the start of the field and after a number,
- * an address or a word of the other script.
+ * it, a sentence start, a clause start or a number; or null at the start of the
+ * field and after an address, a symbol or a word of the other script.
  */
 export function findPreviousWord(
   tokens: Token[],
@@ -107,14 +114,24 @@ export function findPreviousWord(
 ): string | null {
   do {
     index--;
-  } while (tokens[index]?.kind === 'punctuation');
-  const token: Token | undefined = tokens[index];
-  if (token?.kind === 'sentenceEnd') {
-    return SENTENCE_STARTS[script];
+  } while (
+    tokens[index]?.kind === 'punctuation' &&
+    !CLAUSE_END.test(tokens[index].text)
+  );
+  if (index < 0) {
+    return null;
   }
-  return token?.kind === 'word' && getWordScript(token.text) === script
-    ? token.text.toLowerCase()
-    : null;
+  const { kind, text } = tokens[index];
+  switch (kind) {
+    case 'word':
+      return getWordScript(text) === script ? text.toLowerCase() : null;
+    case 'sentenceEnd':
+      return SENTENCE_STARTS[script];
+    case 'punctuation':
+      return CLAUSE_STARTS[script];
+    case 'other':
+      return NUMBER.test(text) ? NUMBER_CONTEXTS[script] : null;
+  }
 }
 
 /** Returns the context of a word that follows `contextText`; see `findPreviousWord`. */

@@ -7,6 +7,10 @@ import type { LearnedData } from '../learning/learnedData';
 import type { LanguageModel } from './languageModel';
 import { LEARNED_WORD_WEIGHT } from './score';
 
+/** The lexicon holds many such words that a user would take for new. */
+const MAX_RARE_SHARE = 0.000005;
+const ENGLISH_INFLECTION = /(?:'s|e?s|z|ed|ers?|ing?)$/;
+
 /** The bundled and learned words of one script. All words are lowercase. */
 export class Vocabulary implements Lexicon {
   /** Converts a bundled word's share to its base frequency. */
@@ -43,9 +47,20 @@ export class Vocabulary implements Lexicon {
     return this.model.findWord(word) >= 0;
   }
 
-  /** Returns whether the user removed `word`, or the model lists it as offensive. */
+  /** Returns whether `word` is outside the lexicon, or nearly unused in it. */
+  isRare(word: string): boolean {
+    return this.model.getShare(this.model.findWord(word)) < MAX_RARE_SHARE;
+  }
+
+  /**
+   * Returns whether the user removed `word`, or the model blocks it. An English
+   * word outside the lexicon is blocked if it inflects a blocked word.
+   */
   isExcluded(word: string): boolean {
-    const index = this.model.findWord(word);
+    let index = this.model.findWord(word);
+    if (index < 0 && this.script === 'latin') {
+      index = this.model.findWord(word.replace(ENGLISH_INFLECTION, ''));
+    }
     return (
       (index >= 0 && this.model.getShare(index) === 0) ||
       this.learned.removedWords.has(word)

@@ -44,12 +44,12 @@ it('does not commit an unfinished word', () => {
   expect(getCommits('ᱦᱚᱲ')).toEqual([]);
 });
 
-it('gives each word its previous word or a sentence start', () => {
+it('gives each word its previous word, a sentence start or a clause start', () => {
   expect(getCommits('ᱤᱧ ᱫᱚ ᱾ ᱟᱢ,ᱦᱚᱸ ')).toEqual([
     '>ᱤᱧ',
     'ᱤᱧ>ᱫᱚ',
     '᱾>ᱟᱢ',
-    'ᱟᱢ>ᱦᱚᱸ',
+    ',>ᱦᱚᱸ',
   ]);
 });
 

@@ -23,7 +23,7 @@ beforeEach(() => {
 
 function learnAndSave(word) {
   fixture.typeField(`${word} `.repeat(3));
-  fixture.save();
+  fixture.saveBatch();
 }
 
 function openLearnedData() {
@@ -65,7 +65,7 @@ describe('learning', () => {
 
   it('does not store a previous word that the user did not type', () => {
     fixture.predictor.learnFromText(`${OTHER_WORD} ${NEW_WORD} `);
-    fixture.save();
+    fixture.saveBatch();
     expect(readStoreFile(fixture.stores.learning)).not.toContain(OTHER_WORD);
   });
 });
@@ -85,9 +85,11 @@ describe('saving', () => {
       'see you ',
     ];
     const getWrites = order => {
-      const { typeField, save, stores } = createPredictorFixture(() => null);
+      const { typeField, saveBatch, stores } = createPredictorFixture(
+        () => null,
+      );
       order.forEach(typeField);
-      save();
+      saveBatch();
       return stores.learning.writeLog.map(({ key, value }) => [
         key,
         Buffer.from(value).toString('hex'),
@@ -118,41 +120,53 @@ describe('saving', () => {
     learnAndSave(NEW_WORD);
     expect(fixture.getCandidates('ᱬ')).toContain(NEW_WORD);
     fixture.stores.learning.isFull = false;
-    fixture.save();
-    fixture.restart();
+    fixture.saveBatch();
+    fixture.restartPredictor();
     expect(fixture.getCandidates('ᱬ')).toContain(NEW_WORD);
   });
+});
 
-  it('keeps predicting and learning whichever stored bytes are damaged', () => {
-    const damage = fc.record({
-      valueIndex: fc.nat(),
-      offset: fc.nat(),
-      byte: fc.nat(255),
-      isTruncated: fc.boolean(),
-    });
+describe('whichever stored bytes are damaged', () => {
+  const damage = fc.record({
+    valueIndex: fc.nat(),
+    offset: fc.nat(),
+    byte: fc.nat(255),
+    isTruncated: fc.boolean(),
+  });
+
+  function restartWithDamage({ valueIndex, offset, byte, isTruncated }) {
+    fixture = createPredictorFixture(() => null);
+    learnAndSave(`${NEW_WORD} ᱬᱟ ᱤᱧ`);
+    const { values } = fixture.stores.learning;
+    const [key, value] = [...values][valueIndex % values.size];
+    const bytes = new Uint8Array(Buffer.from(value));
+    bytes[offset % bytes.length] = byte;
+    values.set(
+      key,
+      bytes.buffer.slice(0, isTruncated ? offset % bytes.length : undefined),
+    );
+    fixture.restartPredictor();
+  }
+
+  it('offers only words', () => {
     fc.assert(
-      fc.property(damage, ({ valueIndex, offset, byte, isTruncated }) => {
-        fixture = createPredictorFixture(() => null);
-        learnAndSave(`${NEW_WORD} ᱬᱟ ᱤᱧ`);
-        const { values } = fixture.stores.learning;
-        const [key, value] = [...values][valueIndex % values.size];
-        const bytes = new Uint8Array(Buffer.from(value));
-        bytes[offset % bytes.length] = byte;
-        values.set(
-          key,
-          bytes.buffer.slice(
-            0,
-            isTruncated ? offset % bytes.length : undefined,
-          ),
-        );
-        fixture.restart();
-
+      fc.property(damage, change => {
+        restartWithDamage(change);
         const candidates = ['᱾', 'ᱬ', 'ᱤᱧ '].flatMap(text =>
           fixture.getCandidates(text),
         );
         expect(candidates.join('')).toMatch(/^[ᱚ-ᱽ]*$/);
+      }),
+      { seed: 1, numRuns: 400 },
+    );
+  });
+
+  it('learns a new word', () => {
+    fc.assert(
+      fc.property(damage, change => {
+        restartWithDamage(change);
         learnAndSave(OTHER_WORD);
-        fixture.restart();
+        fixture.restartPredictor();
         expect(fixture.getCandidates('ᱝ')).toContain(OTHER_WORD);
       }),
       { seed: 1, numRuns: 400 },
@@ -161,19 +175,27 @@ describe('saving', () => {
 });
 
 describe('removing a word', () => {
-  it('leaves it unreadable in the store, and keeps the other words', () => {
+  function learnBothWordsAndRemoveOne() {
     learnAndSave(`${NEW_WORD} ${OTHER_WORD}`);
     fixture.predictor.removeWord(NEW_WORD);
-    fixture.save();
-    fixture.restart();
+    fixture.saveBatch();
+    fixture.restartPredictor();
+  }
+
+  it('leaves it unreadable in the store', () => {
+    learnBothWordsAndRemoveOne();
     expect(readStoreFile(fixture.stores.learning)).not.toContain(NEW_WORD);
+  });
+
+  it('keeps the other words', () => {
+    learnBothWordsAndRemoveOne();
     expect(fixture.getCandidates('ᱝ')).toContain(OTHER_WORD);
   });
 
   it('prevents learning it again', () => {
     fixture.predictor.removeWord(NEW_WORD);
-    fixture.save();
-    fixture.restart();
+    fixture.saveBatch();
+    fixture.restartPredictor();
     learnAndSave(NEW_WORD);
     expect(fixture.getCandidates('ᱬᱚᱬ')).not.toContain(NEW_WORD);
   });
@@ -187,8 +209,8 @@ describe('removing a word', () => {
     learnAndSave(`${NEW_WORD} ${OTHER_WORD}`);
     fixture.stores.learning.isFull = true;
     fixture.predictor.removeWord(NEW_WORD);
-    fixture.save();
-    fixture.restart();
+    fixture.saveBatch();
+    fixture.restartPredictor();
     expect(fixture.getCandidates('ᱝ')).toContain(OTHER_WORD);
   });
 });
@@ -201,7 +223,7 @@ describe('clearing', () => {
   it('erases the store when a stopped keyboard starts', () => {
     learnAndSave(NEW_WORD);
     requestClear();
-    fixture.restart();
+    fixture.restartPredictor();
     expect(fixture.stores.learning.writeLog).toEqual([]);
   });
 
@@ -216,7 +238,7 @@ describe('clearing', () => {
   it('discards the unsaved batch of a running keyboard', () => {
     fixture.typeField(`${NEW_WORD} `);
     requestClear();
-    fixture.save();
+    fixture.saveBatch();
     expect(fixture.stores.learning.writeLog).toEqual([]);
   });
 
@@ -226,7 +248,7 @@ describe('clearing', () => {
     jest.spyOn(fixture.stores.learning, 'erase').mockImplementationOnce(() => {
       throw new Error('The file is locked');
     });
-    fixture.restart();
+    fixture.restartPredictor();
     expect(fixture.getCandidates('ᱬ')).not.toContain(NEW_WORD);
     learnAndSave(OTHER_WORD);
     expect(readStoreFile(fixture.stores.learning)).not.toContain(NEW_WORD);
@@ -235,7 +257,7 @@ describe('clearing', () => {
   it('keeps the words that are learned afterwards', () => {
     requestClear();
     learnAndSave(NEW_WORD);
-    fixture.restart();
+    fixture.restartPredictor();
     expect(fixture.getCandidates('ᱬ')).toContain(NEW_WORD);
   });
 });

@@ -46,6 +46,27 @@ describe('Santali', () => {
     expect(getCandidates('ᱡᱚᱦᱟᱨᱨᱮᱭ')).toContain('ᱡᱚᱦᱟᱨᱨᱮᱭᱟᱜ');
   });
 
+  it('completes a suffix after an unknown stem', () => {
+    expect(getCandidates('ᱬᱚᱬᱚᱢᱨᱮᱭ')).toContain('ᱬᱚᱬᱚᱢᱨᱮᱭᱟᱜ');
+  });
+
+  it('predicts after any number from one context', () => {
+    expect(getCandidates('᱒᱐᱑᱑ ')).toContain('ᱥᱟᱞ');
+    expect(getCandidates('1,500 ᱥ')).toEqual(getCandidates('᱗ ᱥ'));
+  });
+
+  it('predicts after any comma from one context', () => {
+    expect(getCandidates('ᱫᱟᱭᱟ, ')).toEqual(getCandidates('ᱡᱚᱦᱟᱨ , '));
+  });
+
+  it('offers the greeting on its first letter', () => {
+    expect(getCandidates('ᱡ')).toContain('ᱡᱚᱦᱟᱨ');
+  });
+
+  it.each([...'ᱝᱬᱲᱷ'])('offers no misspelling that begins with %s', letter => {
+    expect(getCandidates(letter)).toEqual([]);
+  });
+
   it('adds a suffix to a learned stem', () => {
     const fixture = createPredictorFixture();
     fixture.typeField('ᱬᱚᱬᱚᱢ ᱬᱚᱬᱚᱢ ');
@@ -77,7 +98,7 @@ describe('Santali', () => {
     ['"ᱡᱚᱦ', 'ᱡᱚᱦ'],
     ['Googleᱨ', 'ᱨ'],
     ['ᱹ', ''],
-  ])('replaces the end %j by a candidate from %j', (text, typedText) => {
+  ])('lets a candidate after %j replace %j', (text, typedText) => {
     expect(predictor.getPrediction(text, 'olchiki', new Map()).typedText).toBe(
       typedText,
     );
@@ -91,6 +112,15 @@ describe('corrections', () => {
       expect(getCandidates(`${text}ᱯᱟᱨᱥ`)).toContain('ᱯᱟᱹᱨᱥᱤ');
     },
   );
+
+  it.each([
+    ['ᱟᱰᱤ', 'ᱟᱹᱰᱤ'],
+    ['ᱢᱮᱱᱟᱜᱟ', 'ᱢᱮᱱᱟᱜᱼᱟ'],
+    ['I cant', "can't"],
+    ['on teh', 'the'],
+  ])('ranks the correction of %j, %s, above rare completions', (text, word) => {
+    expect(getCandidates(text)[0]).toBe(word);
+  });
 
   it('restores several omitted marks', () => {
     expect(getCandidates('ᱠᱟᱱᱟᱧ')).toContain('ᱠᱟᱹᱱᱟᱹᱧ');
@@ -128,6 +158,9 @@ describe('English', () => {
     ['on teh', 'the'],
     ['I dont', "don't"],
     ['I don’', "don't"],
+    ['Im', "I'm"],
+    ['see you tomorow', 'tomorrow'],
+    ['see you tommorrow', 'tomorrow'],
     ['in jhark', 'Jharkhand'],
     ['to ranch', 'Ranchi'],
     ['Dr murm', 'Murmu'],
@@ -143,14 +176,20 @@ describe('English', () => {
     );
   });
 
-  it.each(['fuck', 'fucked', 'shit', 'bitches', 'retard'])(
-    'does not offer %s, even after the user typed it',
-    word => {
-      const fixture = createPredictorFixture();
-      fixture.typeField(`${word} `.repeat(3));
-      expect(fixture.getCandidates(word.slice(0, -1))).not.toContain(word);
-    },
-  );
+  it.each([
+    'fuck',
+    'fucked',
+    'shit',
+    'bitches',
+    'retard',
+    'bitchin',
+    'niggaz',
+    'pussies',
+  ])('does not offer %s, even after the user typed it', word => {
+    const fixture = createPredictorFixture();
+    fixture.typeField(`${word} `.repeat(3));
+    expect(fixture.getCandidates(word.slice(0, -1))).not.toContain(word);
+  });
 
   it.each(['john@ma', 'ab1', 'www.exa', 'a'.repeat(40) + 'ple'])(
     'offers nothing inside %s',

@@ -30,11 +30,11 @@ export function createPredictorFixture(loadModel = loadBuiltModel) {
       return fixture.predictor.getPrediction(text, script, keyNeighbours)
         .candidates;
     },
-    save() {
+    saveBatch() {
       timeMs += 60000;
       fixture.predictor.save(timeMs);
     },
-    restart() {
+    restartPredictor() {
       fixture.predictor = createPredictor(host);
     },
   };

@@ -9,6 +9,7 @@ import {
   MAX_LEARNED_COUNT,
 } from '../../../src/engine/prediction/score';
 import { BASE_FREQUENCY_TOTAL } from '../../../src/language/lexicon';
+import { sumValues } from '../../../src/math/numbers';
 import { createPredictorFixture } from './predictorFixture';
 
 // Few letters and small counts make shared prefixes and ties frequent.
@@ -49,8 +50,7 @@ const scenario = fc.record({
   ),
 });
 
-const sum = values => [...values].reduce((total, value) => total + value, 0);
-const quantize = share => SHARES_BY_LEVEL[encodeShare(share)];
+const quantizeShare = share => SHARES_BY_LEVEL[encodeShare(share)];
 
 /** Evaluates the formula for every word, from the tables and the typed words alone. */
 function rankByBruteForce(
@@ -59,27 +59,27 @@ function rankByBruteForce(
   prefix,
 ) {
   const getShare = text =>
-    quantize((words.get(text) ?? 0) / sum(words.values()));
-  const shareSum = sum([...words.keys()].map(getShare));
+    quantizeShare((words.get(text) ?? 0) / sumValues(words.values()));
+  const shareSum = sumValues([...words.keys()].map(getShare));
   const keptWords = typedWords.filter(text => text !== removedWord);
   const getUseCount = text => keptWords.filter(other => other === text).length;
   const allWords = [...new Set([...words.keys(), ...keptWords])];
   const getFrequency = text =>
     (BASE_FREQUENCY_TOTAL * getShare(text)) / shareSum +
     5 * Math.min(getUseCount(text), MAX_LEARNED_COUNT);
-  const frequencyTotal = sum(allWords.map(getFrequency));
+  const frequencyTotal = sumValues(allWords.map(getFrequency));
 
   const ending = [2, 1]
     .map(length => bigrams.get(`-${previous?.slice(-length)}`))
     .find(Boolean);
   const rows = [bigrams.get(previous), ending].filter(Boolean);
-  const bundledTotal = sum(rows[0]?.values() ?? []);
+  const bundledTotal = sumValues(rows[0]?.values() ?? []);
   const getBundledShare = (text, [row, ...otherRows]) =>
     row
       ? (words.has(text)
-          ? quantize((row.get(text) ?? 0) / sum(row.values()))
+          ? quantizeShare((row.get(text) ?? 0) / sumValues(row.values()))
           : 0) +
-        ((row.get('*') ?? 0) / sum(row.values())) *
+        ((row.get('*') ?? 0) / sumValues(row.values())) *
           getBundledShare(text, otherRows)
       : getShare(text);
   const successors = typedWords.filter(
@@ -115,8 +115,8 @@ it('ranks and scores as a brute-force evaluation of the formula does', () => {
       const fixture = createPredictorFixture(() => model);
       fixture.typeField(tables.typedWords.join(' ') + ' ');
       fixture.predictor.removeWord(tables.removedWord);
-      fixture.save();
-      fixture.restart();
+      fixture.saveBatch();
+      fixture.restartPredictor();
 
       for (const [previous, prefix] of tables.queries) {
         const text = previous === null ? '' : `${previous} `;
