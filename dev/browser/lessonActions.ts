@@ -13,7 +13,7 @@ import { getKey, openTab, tapKey } from './phoneActions';
 
 /** A learner who plays lessons in the preview. */
 export interface Learner {
-  /** Waits for the double-tap interval, then presses. */
+  /** Advances the page's clock by the double-tap interval, then presses. */
   pressButton(name: string): Promise<void>;
   openLesson(lesson: Lesson): Promise<void>;
   skipToQuestions(): Promise<void>;
@@ -35,10 +35,12 @@ export function createLearner(
     async pressButton(name) {
       const button = page.getByRole('button', { name, exact: true });
       await button.waitFor();
-      await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+      await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
       await button.click();
     },
     async openLesson(lesson) {
+      // Before any double-tap guard reads the time.
+      await page.clock.install();
       await openTab(page, 'Learn');
       const name = `${courseStrings[language].lessonNumber(lesson.order)},`;
       await page.getByRole('button', { name }).click();

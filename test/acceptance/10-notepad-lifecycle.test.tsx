@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('creates, lists, edits, shares and deletes a note', async () => {
   const device = await renderApp();
   await openTab('Notepad');

@@ -9,8 +9,6 @@ import {
 } from '../support/lessonActions';
 import { openTab, renderApp } from '../support/renderApp';
 
-jest.useFakeTimers();
-
 test('a score of 80 completes lesson 1 and unlocks lesson 2, and a retry at 50 keeps it', async () => {
   const device = await renderApp();
   await openTab('Learn');

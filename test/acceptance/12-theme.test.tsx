@@ -4,8 +4,6 @@ import { DARK_COLORS, LIGHT_COLORS } from '../../src/styles/tokens';
 import { createDeviceWithKeyboard } from '../support/keyboardDevice';
 import { openTab, renderApp } from '../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openSettings() {
   const { device, keyboard } = createDeviceWithKeyboard();
   await renderApp(device);

@@ -77,7 +77,8 @@ test('the drawn guide matches its mask on a small phone with large text', async 
   expect(mismatches.length / MASK_SIZE ** 2).toBeLessThan(0.02);
 });
 
-test('every clip decodes, is audible, and is within 3 dB of every other', async () => {
+/** Rejects if a clip does not decode. */
+async function measureClipLevels() {
   const page = await startPhone();
   const levels = [];
   for (const { name } of listClips()) {
@@ -88,7 +89,15 @@ test('every clip decodes, is audible, and is within 3 dB of every other', async 
       ),
     );
   }
-  expect(Math.min(...levels)).toBeGreaterThan(0.05);
+  return levels;
+}
+
+test('every clip is audible', async () => {
+  expect(Math.min(...(await measureClipLevels()))).toBeGreaterThan(0.05);
+});
+
+test('every clip is within 3 dB of every other', async () => {
+  const levels = await measureClipLevels();
   expect(
     20 * Math.log10(Math.max(...levels) / Math.min(...levels)),
   ).toBeLessThan(3);

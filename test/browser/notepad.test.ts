@@ -6,7 +6,7 @@ import {
   tapKey,
 } from '../../dev/browser/phoneActions';
 import { createSampleNotes } from '../../dev/sampleNotes';
-import { setUpPhone } from './phoneFixture';
+import { pauseClock, setUpPhone } from './phoneFixture';
 
 const startPhone = setUpPhone();
 const SAMPLE_NOTE_STORE = { notes: JSON.stringify(createSampleNotes()) };
@@ -73,6 +73,8 @@ it('cuts a long paste in the middle of a note, and keeps both ends', async () =>
 it('deletes a note with a swipe, and restores it with Undo', async () => {
   const page = await openNotepad(WITH_NOTES);
   const row = getButton(page, /^Class 3/);
+  await row.hover();
+  await pauseClock(page);
   await swipeNoteAway(row);
   await getButton(page, 'Undo').click();
   expect((await row.boundingBox()).x).toBeGreaterThanOrEqual(0);

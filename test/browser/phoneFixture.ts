@@ -1,5 +1,13 @@
 import { launchBrowser, openPhone } from '../../dev/browser/browser';
 
+/** `pauseAt` needs a time that the page has not reached yet. */
+const PAUSE_OFFSET_MS = 60 * 60 * 1000;
+
+/** From now on, the page's new timers fire only during `page.clock.runFor`. */
+export function pauseClock(page) {
+  return page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+}
+
 /** Shares one browser across a test file, and fails any test whose page throws or uses an unknown twrnc class. */
 export function setUpPhone() {
   let browser;

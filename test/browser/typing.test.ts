@@ -1,5 +1,6 @@
 import { getKey, holdKey, tapKey } from '../../dev/browser/phoneActions';
-import { setUpPhone } from './phoneFixture';
+import { SPEECH_STEP_INTERVAL_MS } from '../../dev/fakes/fakeSpeech';
+import { pauseClock, setUpPhone } from './phoneFixture';
 
 const STATUS_BAR_HEIGHT_DP = 24;
 const startPhone = setUpPhone();
@@ -62,8 +63,10 @@ test('dictation inserts the recognized text', async () => {
   });
 
   await tapKey(getKey(page, 'mic'));
+  await pauseClock(page);
   await tapKey(getKeyboardButton(page, 'Continue'));
   await tapKey(getKeyboardButton(page, 'Stop'));
+  await page.clock.runFor(SPEECH_STEP_INTERVAL_MS);
   await getKey(page, 'space').waitFor();
 
   expect(await field.inputValue()).toBe('I am learning Ol Chiki');

@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../support/renderApp';
 import { openScreenState } from '../support/screenStates';
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 /** Presses one button twice, the second time during the transition. */

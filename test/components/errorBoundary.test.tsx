@@ -52,8 +52,6 @@ describe('a failure while a note is unsaved', () => {
     return device;
   }
 
-  beforeEach(() => jest.useFakeTimers());
-
   test('saves the note before the autosave delay', async () => {
     const device = await failWhileTyping(false);
     expect(device.stores.notes.getString('notes')).toContain('ᱡᱚᱦᱟᱨ');

@@ -7,7 +7,6 @@ import { openScreenState } from '../support/screenStates';
 let backHandlers = [];
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest
     .spyOn(BackHandler, 'addEventListener')
     .mockImplementation((_, handler) => {

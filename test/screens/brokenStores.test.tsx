@@ -7,8 +7,6 @@ function throwStoreError() {
   throw new Error('Cannot open the store');
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe.each([
   ['throws', throwStoreError],
   [
@@ -30,12 +28,15 @@ describe.each([
     ['Notepad', 'New note', 'Share'],
     ['Learn', /^Lesson 1,/, 'Continue'],
     ['Settings', /^Layout and size/, 'Space'],
-  ])('%s still leads on to %s', async (tabName, buttonName, expectedName) => {
-    await renderBrokenApp();
-    await openTab(tabName);
-    await pressButton(buttonName);
-    expect(
-      screen.getByRole('button', { name: expectedName }),
-    ).toBeOnTheScreen();
-  });
+  ])(
+    '%s still responds to the button %s',
+    async (tabName, buttonName, expectedName) => {
+      await renderBrokenApp();
+      await openTab(tabName);
+      await pressButton(buttonName);
+      expect(
+        screen.getByRole('button', { name: expectedName }),
+      ).toBeOnTheScreen();
+    },
+  );
 });

@@ -4,7 +4,6 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../src/screens/learn/useGuardedPress'
 import { getOptionLabel } from '../../src/services/lessons/symbolLabels';
 import { pressButton, tapKey } from './renderApp';
 
-/** Needs fake timers. */
 export async function pressAfterPause(name) {
   await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
   await pressButton(name);

@@ -12,9 +12,6 @@ import {
 import { SILENCE_TIMEOUT_MS } from '../../../src/engine/voice/voiceSession';
 import { pressButton, renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -6,8 +6,6 @@ import { pressButton, renderApp } from '../../support/renderApp';
 const ENABLED = { isEnabled: true, isSelected: false };
 const SELECTED = { isEnabled: true, isSelected: true };
 
-beforeEach(() => jest.useFakeTimers());
-
 test('the picker button is disabled until the keyboard is enabled', async () => {
   await renderApp();
 

@@ -5,8 +5,6 @@ import { createProgressOptions } from '../../../dev/lessons/storedProgress';
 import { getLessonRow, openLesson } from '../../support/lessonActions';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 
-jest.useFakeTimers();
-
 async function openLearnTab(scores = []) {
   const device = await renderApp(
     createFakeDevice(createProgressOptions(scores)),
@@ -42,18 +40,25 @@ test('a cancelled reset keeps the scores', async () => {
   expect(getLessonRow(2)).toHaveAccessibleName(/Best 80$/);
 });
 
-test('the chart shows and plays a letter of a locked lesson', async () => {
+async function openChartLetter(name) {
   const device = await openLearnTab();
   await pressButton('Alphabet chart');
-  await pressButton('Ob');
+  await pressButton(name);
+  return device;
+}
+
+test('the chart shows a letter of a locked lesson', async () => {
+  await openChartLetter('Ob');
   expect(screen.getByText('ᱳᱵ · Ob')).toBeOnTheScreen();
+});
+
+test('the chart plays a letter of a locked lesson', async () => {
+  const device = await openChartLetter('Ob');
   expect(device.playedClipNames).toEqual(['name_ob', 'sound_ob']);
 });
 
 test('playback stops when another tab opens', async () => {
-  const device = await openLearnTab();
-  await pressButton('Alphabet chart');
-  await pressButton('Ob');
+  const device = await openChartLetter('Ob');
   await openTab('Home');
   expect(device.audioStopCount).toBe(1);
 });

@@ -18,7 +18,6 @@ import { openTab, pressButton, renderApp } from '../../support/renderApp';
 const LESSON = getLesson('row-1');
 const BUILD_INDEX = LESSON.exercises.findIndex(({ type }) => type === 'build');
 
-jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
 async function startLesson(device = createFakeDevice()) {
@@ -33,21 +32,33 @@ async function startQuestions() {
   await pressAfterPause('Skip to the questions');
 }
 
-test('the first card shows the name, sound, shape and example of ᱚ, and plays it', async () => {
-  const device = await startLesson();
+test('the first card shows the name, sound, shape and example of ᱚ', async () => {
+  await startLesson();
   expect(screen.getByText('ᱞᱚ · La')).toBeOnTheScreen();
   expect(screen.getByText('Sounds like “o”')).toBeOnTheScreen();
   expect(screen.getByText(/burning fire/)).toBeOnTheScreen();
   expect(screen.getByText('lolo · hot')).toBeOnTheScreen();
+});
+
+test('the first card plays the name and sound of ᱚ', async () => {
+  const device = await startLesson();
   expect(device.playedClipNames).toEqual(['name_la', 'sound_la']);
 });
 
-test('a failed clip is reported and does not block the lesson', async () => {
+async function startLessonWithFailingAudio() {
   const device = createFakeDevice();
   device.services.audio.playClip = () =>
     Promise.reject(new Error('No decoder'));
   await startLesson(device);
+}
+
+test('a failed clip is reported', async () => {
+  await startLessonWithFailingAudio();
   expect(screen.getByText('No sound. Try again')).toBeOnTheScreen();
+});
+
+test('a failed clip does not block the lesson', async () => {
+  await startLessonWithFailingAudio();
   await pressAfterPause('Continue');
   expect(screen.getByText('Trace it with your finger')).toBeOnTheScreen();
 });
@@ -104,11 +115,16 @@ test('the hardware back button asks too, and staying keeps the step', async () =
   expect(screen.getByText('Find the same one')).toBeOnTheScreen();
 });
 
-test('a failing score lists the letters to practise and keeps Next locked', async () => {
+test('a failing score lists the letters to practise', async () => {
   await startLesson();
   await finishLesson(LESSON, 60);
   expect(screen.getByText('Keep practising')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Listen: Ang' })).toBeOnTheScreen();
+});
+
+test('a failing score keeps Next locked', async () => {
+  await startLesson();
+  await finishLesson(LESSON, 60);
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 

@@ -11,8 +11,6 @@ import { openTab, renderApp } from '../../support/renderApp';
 
 const TIMEOUT_MS = 240000;
 
-jest.useFakeTimers();
-
 test(
   'every step of every lesson can be played, on the real keyboard, to the end of the course',
   async () => {

@@ -4,8 +4,6 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 import { openNotepad } from './notepadFixture';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function writeNewNote(text) {
   const device = await renderApp();
   await openTab('Notepad');

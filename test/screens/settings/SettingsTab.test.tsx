@@ -5,8 +5,6 @@ import { version } from '../../../package.json';
 import { readClearCounter, readSettings } from '../../../src/engine/settings';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openSettings(options?) {
   const device = await renderApp(createFakeDevice(options));
   await openTab('Settings');
@@ -15,6 +13,13 @@ async function openSettings(options?) {
 
 function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
+}
+
+function getLetterStyles() {
+  return [
+    screen.getByText('ᱛ', { includeHiddenElements: true }).props.style,
+    screen.getByTestId('key:key:ᱛ').props.style,
+  ];
 }
 
 it.each([
@@ -28,28 +33,29 @@ it.each([
   expect(readSettings(device.stores.settings)).toMatchObject(expectedSettings);
 });
 
-it.each([
+describe.each([
   ['radio', 'Like QWERTY', { olChikiArrangement: 'phonetic' }],
   ['radio', 'Tall', { keyboardHeight: 'tall' }],
   ['radio', 'Left', { oneHandedMode: 'left' }],
   ['switch', 'High contrast', { highContrast: true }],
-])(
-  'stores the %s %j and redraws the preview',
-  async (role, name, expectedSettings) => {
+])('the %s %j', (role, name, expectedSettings) => {
+  it('is stored', async () => {
     const device = await openSettings();
     await pressButton(/^Layout and size/);
-    const getLetterStyles = () => [
-      screen.getByText('ᱛ', { includeHiddenElements: true }).props.style,
-      screen.getByTestId('key:key:ᱛ').props.style,
-    ];
-    const previousStyles = getLetterStyles();
     pressControl(role, name);
     expect(readSettings(device.stores.settings)).toMatchObject(
       expectedSettings,
     );
+  });
+
+  it('redraws the preview', async () => {
+    await openSettings();
+    await pressButton(/^Layout and size/);
+    const previousStyles = getLetterStyles();
+    pressControl(role, name);
     expect(getLetterStyles()).not.toEqual(previousStyles);
-  },
-);
+  });
+});
 
 it('chooses the default voice language', async () => {
   await openSettings();
