@@ -1,3 +1,5 @@
+import { generateMersenne53Randomizer } from '@faker-js/faker';
+
 import { getLesson } from '../../../src/services/lessons/course';
 import {
   advanceSession,
@@ -21,6 +23,8 @@ function playAnswers(answers) {
   );
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('each new letter is introduced and then traced', () => {
   expect(createSession(LESSON).steps.slice(0, 2)).toEqual([
     { type: 'introduction', introduction: { type: 'symbol', text: 'ᱚ' } },
@@ -29,6 +33,8 @@ test('each new letter is introduced and then traced', () => {
 });
 
 test('the answer appears at every option index across sessions', () => {
+  const randomizer = generateMersenne53Randomizer(1);
+  jest.spyOn(Math, 'random').mockImplementation(() => randomizer.next());
   const indexes = Array.from({ length: 200 }, () => {
     const { options, answer } = getCurrentStep(playAnswers([])).exercise;
     return options.indexOf(answer);
