@@ -9,6 +9,10 @@ import type {
   HostField,
 } from '../../src/engine/protocol';
 import type { Settings } from '../../src/engine/settings';
+import {
+  FIRST_CANDIDATES_DELAY_MS,
+  FIRST_CANDIDATES_TIMER,
+} from '../../src/engine/typing/candidates';
 import { createSettingsService } from '../../src/services/settings/settingsService';
 import {
   isShiftActive,
@@ -105,6 +109,9 @@ export function createKeyboardDriver(
     host.field.reset(host.field.buffer);
     const context = host.field.readContext();
     host.sendEvent({ type: 'show', field: currentField, isRestart, context });
+    if (host.getRunningTimerIds().includes(FIRST_CANDIDATES_TIMER)) {
+      host.clock.advance(FIRST_CANDIDATES_DELAY_MS);
+    }
   }
 
   function focusField(field: FieldKind | HostField, text = ''): void {

@@ -10,7 +10,10 @@ export function buildEngine(outputDirectory: string): void {
   const { outputFiles } = buildSync({
     entryPoints: [ENTRY_PATH],
     bundle: true,
-    format: 'iife',
+    // QuickJS scans a parenthesized expression twice, so the scope is not esbuild's `iife`.
+    format: 'esm',
+    banner: { js: '!function(){"use strict";' },
+    footer: { js: '}();' },
     target: 'es2019',
     charset: 'ascii',
     // The hosts parse the bundle at each start.

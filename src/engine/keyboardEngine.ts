@@ -25,6 +25,10 @@ import {
   HOLD_TIMER,
 } from './touch/touchHandler';
 import {
+  deferFirstCandidates,
+  FIRST_CANDIDATES_TIMER,
+} from './typing/candidates';
+import {
   connectVoiceInput,
   isVoiceAvailable,
   updateVoice,
@@ -76,6 +80,7 @@ function createEventHandler(
   const settingsStore = environment.isStorageAvailable
     ? host.openStore('settings')
     : null;
+  let isFirstShow = true;
 
   function handleEvent(event: EngineEvent): void {
     switch (event.type) {
@@ -84,6 +89,10 @@ function createEventHandler(
       case 'show':
         showKeyboard(state, classifyField(event), event);
         loadSettings(state, settingsStore);
+        if (isFirstShow) {
+          isFirstShow = false;
+          deferFirstCandidates(state);
+        }
         return renderer.invalidateLayers();
       case 'hide':
         return hideKeyboard(state);
@@ -104,6 +113,7 @@ function createEventHandler(
   function handleInputEvent(event: InputEvent): void {
     switch (event.type) {
       case 'touch':
+        output.cancelTimer(FIRST_CANDIDATES_TIMER);
         return handleTouch(state, renderer, event);
       case 'activate':
         return handleActivation(state, renderer, event);
@@ -133,6 +143,9 @@ function handleTimer(state: KeyboardState, timerId: string): void {
     return;
   }
   switch (timerId) {
+    case FIRST_CANDIDATES_TIMER:
+      // The draw after this event adds the candidates.
+      return;
     case HOLD_TIMER:
       return handleHoldTimer(state);
     case SAVE_TIMER:

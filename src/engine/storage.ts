@@ -18,12 +18,20 @@ export interface KeyValueStore {
 /** Every store holds its format version under this key, as a decimal string. */
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
+const escapesByCharacter: Record<string, string | undefined> = {};
+
+function escapeCharacters(text: string): string {
+  let escapedText = '';
+  for (let index = 0; index < text.length; index++) {
+    escapedText += escapesByCharacter[text[index]] ??=
+      '\\u' + text.charCodeAt(index).toString(16).padStart(4, '0');
+  }
+  return escapedText;
+}
+
 /** Serializes `value` with `\uXXXX` escapes for all non-ASCII characters. */
 export function stringifyAsciiJson(value: unknown): string {
-  return JSON.stringify(value).replace(
-    /[\u007f-\uffff]/g,
-    character => '\\u' + character.charCodeAt(0).toString(16).padStart(4, '0'),
-  );
+  return JSON.stringify(value).replace(/[\u007f-\uffff]+/g, escapeCharacters);
 }
 
 /** Returns the parsed value of `key`, or null if it is missing or not JSON. */

@@ -38,6 +38,8 @@ interface Eviction {
 export class ShardedTable<Column extends string> {
   private directory: Directory | null = null;
   private readonly shards = new Map<string, Table<Column | UsageColumn>>();
+  /** The most recently used shard, which needs no reordering in `shards`. */
+  private lastShardName = '';
   private readonly unsavedShardNames = new Set<string>();
 
   constructor(
@@ -54,6 +56,9 @@ export class ShardedTable<Column extends string> {
 
   getShard(shardName: string): Table<Column | UsageColumn> {
     let shard = this.shards.get(shardName);
+    if (shard && shardName === this.lastShardName) {
+      return shard;
+    }
     if (!shard) {
       this.unloadShards(this.schema.maxLoadedShardCount);
       const bytes = this.store.getBytes(this.getStoreKey(shardName));
@@ -62,6 +67,7 @@ export class ShardedTable<Column extends string> {
     // The map's order is the order of use.
     this.shards.delete(shardName);
     this.shards.set(shardName, shard);
+    this.lastShardName = shardName;
     return shard;
   }
 

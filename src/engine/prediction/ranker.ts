@@ -33,7 +33,10 @@ interface Cursor {
   readCount: number;
 }
 
-/** Scores and ranks the words after one previous word. Learning invalidates it. */
+/**
+ * Scores and ranks the words after one previous word. Learning invalidates it.
+ * The loops that run for each word use indexes: QuickJS allocates an iterator for `for…of`.
+ */
 export class Ranker {
   private readonly terms: Term[];
   private readonly totals: ScoreTotals;
@@ -97,7 +100,8 @@ export class Ranker {
       const wordIndex = this.vocabulary.model.findWord(word);
       let bigramCount = 0;
       let frequency = 0;
-      for (const term of this.terms) {
+      for (let index = 0; index < this.terms.length; index++) {
+        const term = this.terms[index];
         const value = term.getValue(word, wordIndex);
         bigramCount += term.bigramWeight * value;
         frequency += term.frequencyWeight * value;
@@ -162,7 +166,8 @@ export class Ranker {
   ): boolean {
     let bigramCount = 0;
     let frequency = 0;
-    for (const { term, stream } of cursors) {
+    for (let index = 0; index < cursors.length; index++) {
+      const { term, stream } = cursors[index];
       bigramCount += term.bigramWeight * stream.value;
       frequency += term.frequencyWeight * stream.value;
     }
@@ -198,7 +203,8 @@ export class Ranker {
 function readNextWord(cursors: Cursor[]): string {
   let next = cursors[0];
   let maxPriority = 0;
-  for (const cursor of cursors) {
+  for (let index = 0; index < cursors.length; index++) {
+    const cursor = cursors[index];
     const priority =
       (cursor.unitScore * cursor.stream.value) / (1 + cursor.readCount) ** 2;
     if (priority > maxPriority) {

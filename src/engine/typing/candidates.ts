@@ -11,6 +11,10 @@ import { finalizeLastEdit, learnFromText } from './learning';
 import { convertToUpperCase, updateShift } from './shift';
 import { getWordSeparator, isClosingPunctuation } from './spacing';
 
+export const FIRST_CANDIDATES_TIMER = 'firstCandidates';
+/** Long enough for the host to put the keys on the screen. A touch ends the delay. */
+export const FIRST_CANDIDATES_DELAY_MS = 50;
+
 const NO_PREDICTION: Prediction = { typedText: '', candidates: [] };
 
 /** It ignores the field and the prediction setting, since Roman typing always converts. */
@@ -26,9 +30,20 @@ export function getPrediction(state: KeyboardState): Prediction {
     : NO_PREDICTION;
 }
 
+/** Call at an engine's first `show`: the keys then appear before a model is read from disk. */
+export function deferFirstCandidates(state: KeyboardState): void {
+  if (state.suggestions) {
+    state.output.startTimer(FIRST_CANDIDATES_TIMER, FIRST_CANDIDATES_DELAY_MS);
+  }
+}
+
 /** Returns the candidates as the strip shows them, following the shift key. */
 export function getCandidates(state: KeyboardState): string[] {
-  if (!state.field.allowsSuggestions || !state.settings.prediction) {
+  if (
+    !state.field.allowsSuggestions ||
+    !state.settings.prediction ||
+    state.output.isTimerRunning(FIRST_CANDIDATES_TIMER)
+  ) {
     return [];
   }
   const { typedText, candidates } = getPrediction(state);
