@@ -12,6 +12,8 @@ const DIRECTORY_COLUMNS = [
 ] as const;
 type Directory = Table<(typeof DIRECTORY_COLUMNS)[number]>;
 
+type Shard<Column extends string> = Table<Column | UsageColumn>;
+
 /** The `lastUsed` of a row until its batch is saved. */
 const UNSAVED = 0xffffffff;
 
@@ -37,10 +39,11 @@ interface Eviction {
  */
 export class ShardedTable<Column extends string> {
   private directory: Directory | null = null;
-  private readonly shards = new Map<string, Table<Column | UsageColumn>>();
-  /** The most recently used shard, which needs no reordering in `shards`. */
+  /** In the order of use. */
+  private readonly savedShards = new Map<string, Shard<Column>>();
+  /** The most recently used shard, which needs no reordering in `savedShards`. */
   private lastShardName = '';
-  private readonly unsavedShardNames = new Set<string>();
+  private readonly unsavedShards = new Map<string, Shard<Column>>();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -54,21 +57,8 @@ export class ShardedTable<Column extends string> {
     ));
   }
 
-  getShard(shardName: string): Table<Column | UsageColumn> {
-    let shard = this.shards.get(shardName);
-    if (shard && shardName === this.lastShardName) {
-      return shard;
-    }
-    if (!shard) {
-      this.unloadShards(this.schema.maxLoadedShardCount);
-      const bytes = this.store.getBytes(this.getStoreKey(shardName));
-      shard = new Table(this.schema.columnNames, bytes);
-    }
-    // The map's order is the order of use.
-    this.shards.delete(shardName);
-    this.shards.set(shardName, shard);
-    this.lastShardName = shardName;
-    return shard;
+  getShard(shardName: string): Shard<Column> {
+    return this.unsavedShards.get(shardName) ?? this.getSavedShard(shardName);
   }
 
   /** Adds or updates the row of `key`, and marks it as used in this batch. */
@@ -86,7 +76,7 @@ export class ShardedTable<Column extends string> {
     const previousCount = count[index];
     lastUsed[index] = UNSAVED;
     update(shard.columns, index);
-    this.unsavedShardNames.add(shardName);
+    this.markUnsaved(shardName);
 
     // A key press must not scan the shard. `minLastUsed` stays a lower bound.
     const directory = this.getDirectory();
@@ -158,10 +148,10 @@ export class ShardedTable<Column extends string> {
 
   /** Writes the changed shards in sorted order. After a throw, the rest stay unsaved. */
   save(timeSeconds: number): void {
-    if (this.unsavedShardNames.size === 0) {
+    if (this.unsavedShards.size === 0) {
       return;
     }
-    for (const shardName of [...this.unsavedShardNames].sort()) {
+    for (const shardName of [...this.unsavedShards.keys()].sort()) {
       const shard = this.getShard(shardName);
       const { lastUsed } = shard.columns;
       for (
@@ -179,23 +169,42 @@ export class ShardedTable<Column extends string> {
       }
     }
     this.store.setBytes(this.schema.name, this.getDirectory().encode());
-    this.unsavedShardNames.clear();
+    this.unsavedShards.forEach((shard, name) =>
+      this.savedShards.set(name, shard),
+    );
+    this.unsavedShards.clear();
   }
 
   /** Unloads the least recently used of the saved shards, until `keptCount` remain. */
   unloadShards(keptCount: number): void {
-    for (const shardName of this.shards.keys()) {
-      if (this.shards.size <= keptCount + this.unsavedShardNames.size) {
-        return;
-      }
-      if (!this.unsavedShardNames.has(shardName)) {
-        this.shards.delete(shardName);
-      }
+    while (this.savedShards.size > keptCount) {
+      this.savedShards.delete(this.savedShards.keys().next().value!);
     }
   }
 
+  private getSavedShard(shardName: string): Shard<Column> {
+    let shard = this.savedShards.get(shardName);
+    if (shard && shardName === this.lastShardName) {
+      return shard;
+    }
+    if (!shard) {
+      this.unloadShards(this.schema.maxLoadedShardCount);
+      const bytes = this.store.getBytes(this.getStoreKey(shardName));
+      shard = new Table(this.schema.columnNames, bytes);
+    }
+    this.savedShards.delete(shardName);
+    this.savedShards.set(shardName, shard);
+    this.lastShardName = shardName;
+    return shard;
+  }
+
+  private markUnsaved(shardName: string): void {
+    this.unsavedShards.set(shardName, this.getShard(shardName));
+    this.savedShards.delete(shardName);
+  }
+
   private recordChange(shardName: string): void {
-    this.unsavedShardNames.add(shardName);
+    this.markUnsaved(shardName);
     this.summarizeShard(shardName);
   }
 

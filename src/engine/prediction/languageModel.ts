@@ -78,8 +78,7 @@ export class LanguageModel {
   }
 
   hasPrefix(prefix: string): boolean {
-    const { start, end } = this.words.findRange(prefix);
-    return start < end;
+    return this.words.hasPrefix(prefix);
   }
 
   streamWords(prefix: string): WordStream {

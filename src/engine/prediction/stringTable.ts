@@ -1,6 +1,6 @@
 import type { IndexRange } from './indexRange';
 
-const MAX_CACHE_SIZE = 1024;
+const MAX_CACHE_SIZE = 512;
 /** `findIndex` searches the cached range of a prefix of this length. */
 const INDEXED_PREFIX_LENGTH = 2;
 
@@ -48,6 +48,27 @@ export class StringTable {
     );
   }
 
+  /** Most corrections fail this test, so it searches only once and caches no failure. */
+  hasPrefix(prefix: string): boolean {
+    const position = prefix.length - 1;
+    const knownRange =
+      position < 0 ? this.findRange('') : this.rangesByPrefix.get(prefix);
+    if (knownRange) {
+      return knownRange.start < knownRange.end;
+    }
+    const { start, end } = this.findRange(prefix.slice(0, position));
+    const byte = this.getByte(prefix, position);
+    const index = this.findFirstIndex(start, end, position, byte);
+    return (
+      index < end && this.characters[this.offsets[index] + position] === byte
+    );
+  }
+
+  private getByte(text: string, position: number): number {
+    const code = text.charCodeAt(position);
+    return code < this.characterBase ? code : code - this.characterBase;
+  }
+
   private searchIndex(text: string): number {
     const { offsets, characters, characterBase } = this;
     let { start, end } = this.findRange(text.slice(0, INDEXED_PREFIX_LENGTH));
@@ -83,8 +104,7 @@ export class StringTable {
   private searchRange(prefix: string): IndexRange {
     const position = prefix.length - 1;
     const range = this.findRange(prefix.slice(0, position));
-    const code = prefix.charCodeAt(position);
-    const byte = code < this.characterBase ? code : code - this.characterBase;
+    const byte = this.getByte(prefix, position);
     const start = this.findFirstIndex(range.start, range.end, position, byte);
     const end = this.findFirstIndex(start, range.end, position, byte + 1);
     return { start, end };
