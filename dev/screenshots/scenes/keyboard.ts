@@ -52,7 +52,7 @@ export const SCENES: Scene[] = [
     [...'ᱦᱤᱡᱩᱜᱼᱟᱠ'].map(text => `key:${text}`),
   ),
   createScene('variants', [{ hold: 'key:ᱟ' }]),
-  createScene('key-preview', [{ hold: 'key:ᱨ' }]),
+  createScene('key-preview', ['globe', { hold: 'key:f' }]),
   createScene('phonetic', WORD_PREFIX_KEYS, {
     settings: { olChikiArrangement: 'phonetic' },
   }),
