@@ -18,13 +18,16 @@ export interface KeyValueStore {
 /** Every store holds its format version under this key, as a decimal string. */
 export const FORMAT_VERSION_KEY = 'formatVersion';
 
+/** Every key press escapes the candidates, which repeat a few dozen characters. */
 const escapesByCharacter: Record<string, string | undefined> = {};
 
 function escapeCharacters(text: string): string {
   let escapedText = '';
   for (let index = 0; index < text.length; index++) {
-    escapedText += escapesByCharacter[text[index]] ??=
+    const character = text[index];
+    escapesByCharacter[character] ??=
       '\\u' + text.charCodeAt(index).toString(16).padStart(4, '0');
+    escapedText += escapesByCharacter[character];
   }
   return escapedText;
 }

@@ -13,12 +13,6 @@ export interface Transcript {
   expiresAtMs: number;
 }
 
-function findVoiceLanguage(value: unknown): VoiceLanguage | null {
-  return (
-    SETTING_OPTIONS.voiceLanguage.find(language => language === value) ?? null
-  );
-}
-
 export function serializeTranscript(
   text: string,
   language: VoiceLanguage,
@@ -40,7 +34,7 @@ export function parseTranscript(json: string): Transcript | null {
     const isValid =
       typeof id === 'string' &&
       typeof text === 'string' &&
-      findVoiceLanguage(language) !== null &&
+      SETTING_OPTIONS.voiceLanguage.includes(language) &&
       Number.isFinite(expiresAtMs);
     return isValid ? { id, text, language, expiresAtMs } : null;
   } catch {

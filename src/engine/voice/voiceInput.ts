@@ -1,4 +1,3 @@
-import { hasOlChiki } from '../../language/olChiki';
 import {
   voiceStrings,
   type VoiceStrings,
@@ -14,7 +13,7 @@ import {
   type Transcript,
 } from './transcriptFile';
 import { createVoicePanel } from './voicePanel';
-import { createVoiceSession } from './voiceSession';
+import { createVoiceSession, isApproximateSantali } from './voiceSession';
 import {
   describeHandoff,
   describeTranscriptOffer,
@@ -185,7 +184,7 @@ export function createVoiceInput(options: VoiceInputOptions): VoiceInput {
       const { text, language } = offeredTranscript;
       return describeTranscriptOffer(
         text,
-        language === 'sat' && !hasOlChiki(text),
+        isApproximateSantali(text, language),
         strings,
       );
     }

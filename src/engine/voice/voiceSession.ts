@@ -60,6 +60,14 @@ interface VoiceSession {
   handleTimer(timerId: string): void;
 }
 
+/** Returns whether Santali speech was recognized as another language. */
+export function isApproximateSantali(
+  text: string,
+  language: VoiceLanguage,
+): boolean {
+  return language === 'sat' && !hasOlChiki(text);
+}
+
 export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
   const { output } = options;
   let state: VoiceState = {
@@ -146,7 +154,7 @@ export function createVoiceSession(options: VoiceSessionOptions): VoiceSession {
       return;
     }
     // An older recognizer silently uses the device's language for an unsupported one.
-    const isApproximate = state.language === 'sat' && !hasOlChiki(partialText);
+    const isApproximate = isApproximateSantali(partialText, state.language);
     state = { ...state, partialText, isApproximate };
     output.startTimer(SILENCE_TIMER_ID, SILENCE_TIMEOUT_MS);
   }
